@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions, PHONE } from './test/support/chromium.ts';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.ts',
+  globalSetup: './test/support/website.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: PHONE,
+    locale: 'en-GB',
+    timezoneId: 'Asia/Tbilisi',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
