@@ -1,0 +1,37 @@
+// The operator's commands: `npm run admin -- --help`.
+import { resolve } from 'node:path';
+import { Command } from 'commander';
+import { systemClock } from './adapters/systemClock.ts';
+import { addAssistantCommands } from './features/assistant/commands.ts';
+import { addCommunityCommands } from './features/community/commands.ts';
+import { addPlanCommands } from './features/plans/commands.ts';
+import { addProviderCommands } from './features/providers/commands.ts';
+import type { Commands } from './platform/commands.ts';
+import { closePlatform, openPlatform } from './platform/platform.ts';
+import { LOCAL_DATABASE_URL, LOCAL_FILES_DIR } from './settings.ts';
+
+const { DATABASE_URL = LOCAL_DATABASE_URL, FILES_DIR = LOCAL_FILES_DIR, INIT_CWD = '' } = process.env;
+
+const program = new Command('npm run admin --').description('Operate the server whose database DATABASE_URL names.');
+const commands: Commands = {
+  program,
+  imports: program.command('import').description('load data from a file'),
+  filePath: (typed) => resolve(INIT_CWD, typed),
+  async run(work) {
+    const platform = await openPlatform(
+      { databaseUrl: DATABASE_URL, filesDir: FILES_DIR, logLevel: 'error' },
+      systemClock,
+    );
+    await work(platform).finally(() => closePlatform(platform));
+  },
+};
+
+addProviderCommands(commands);
+addCommunityCommands(commands);
+addPlanCommands(commands);
+addAssistantCommands(commands);
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,3 @@
+import type { Commands } from '../../platform/commands.ts';
+
+export const addAssistantCommands: (commands: Commands) => void = () => undefined;

@@ -1,0 +1,1 @@
+export const cancelOpenBookings = (): Promise<void> => Promise.resolve();

@@ -1,0 +1,1 @@
+export const tellGuestsOfCancellation = (): Promise<void> => Promise.resolve();

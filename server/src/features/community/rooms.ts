@@ -1,0 +1,2 @@
+export const communityRooms = undefined as never;
+export const directRooms = undefined as never;

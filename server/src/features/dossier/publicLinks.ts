@@ -1,0 +1,1 @@
+export const revokePublicLink = (): Promise<void> => Promise.resolve();

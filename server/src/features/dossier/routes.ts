@@ -1,0 +1,4 @@
+import type { Api } from '../../platform/api.ts';
+import type { Context } from '../../platform/context.ts';
+
+export const registerDossier: (api: Api, context: Context) => void = () => undefined;

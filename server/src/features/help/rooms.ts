@@ -1,0 +1,1 @@
+export const helpRooms = undefined as never;

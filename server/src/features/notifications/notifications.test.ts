@@ -1,0 +1,80 @@
+import { signOut } from '@garage/core/account/contracts';
+import {
+  getInbox,
+  markInboxRead,
+  registerPushToken,
+  updateNotificationSettings,
+} from '@garage/core/notifications/contracts';
+import { serverForTests } from '../../../../test/support/jestServer.ts';
+import { notify } from './notify.ts';
+
+const server = serverForTests();
+
+async function userWithPhone() {
+  const user = await server.signUp();
+  await user.call(registerPushToken, { body: { token: `token-${user.id}` } });
+  return user;
+}
+
+const tell = (user, title, options = {}, db = server.db) =>
+  notify(server.context, db, {
+    to: [user.id],
+    topic: 'chats',
+    route: '/chat',
+    compose: () => ({ title, body: '' }),
+    ...options,
+  });
+
+async function received(user) {
+  await server.context.jobs.drain();
+  return {
+    inbox: (await user.call(getInbox)).map(({ title }) => title),
+    pushed: server.notifier.sent.filter(({ token }) => token === `token-${user.id}`).map(({ title }) => title),
+  };
+}
+
+test('a notice lands in the inbox and is pushed, unless its toggle is off', async () => {
+  const user = await userWithPhone();
+  await user.call(updateNotificationSettings, { body: { topic: 'chats', enabled: false } });
+  await tell(user, 'Muted');
+  server.clock.advance(1000);
+  await tell(user, 'Wanted', { topic: 'events' });
+
+  expect(await received(user)).toEqual({ inbox: ['Wanted', 'Muted'], pushed: ['Wanted'] });
+});
+
+test('nothing is sent when the transaction rolls back', async () => {
+  const user = await userWithPhone();
+  const attempt = server.db
+    .transaction()
+    .execute((trx) => tell(user, 'Never', {}, trx).then(() => Promise.reject(new Error('Undone'))));
+
+  await expect(attempt).rejects.toThrow('Undone');
+  expect(await received(user)).toEqual({ inbox: [], pushed: [] });
+});
+
+test('a failed push loses nothing else', async () => {
+  const user = await userWithPhone();
+  server.notifier.isDown = true;
+  await tell(user, 'Kept');
+  expect(await received(user)).toEqual({ inbox: ['Kept'], pushed: [] });
+  server.notifier.isDown = false;
+});
+
+test('notices with one key share an inbox entry, which only its owner can mark read', async () => {
+  const [user, stranger] = [await server.signUp(), await server.signUp()];
+  await tell(user, 'First', { collapseKey: 'room' });
+  await tell(user, 'Second', { collapseKey: 'room' });
+  const ids = (await user.call(getInbox)).map(({ id }) => id);
+
+  await stranger.call(markInboxRead, { body: { ids } });
+  expect(await user.call(getInbox)).toMatchObject([{ title: 'Second', read: false }]);
+});
+
+test('signing out stops pushes to that phone', async () => {
+  const user = await userWithPhone();
+  await user.call(signOut);
+  await tell(user, 'Private');
+  await server.context.jobs.drain();
+  expect(server.notifier.sent.map(({ title }) => title)).not.toContain('Private');
+});

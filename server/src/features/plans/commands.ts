@@ -1,0 +1,3 @@
+import type { Commands } from '../../platform/commands.ts';
+
+export const addPlanCommands: (commands: Commands) => void = () => undefined;

@@ -1,0 +1,3 @@
+import type { Commands } from '../../platform/commands.ts';
+
+export const addProviderCommands: (commands: Commands) => void = () => undefined;

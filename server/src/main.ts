@@ -1,0 +1,33 @@
+import { expoNotifier } from './adapters/expoNotifier.ts';
+import { smtpMailer } from './adapters/smtpMailer.ts';
+import { systemClock } from './adapters/systemClock.ts';
+import { createServer } from './createServer.ts';
+import { readSettings, WEBSITE_DIR } from './settings.ts';
+
+async function main(): Promise<void> {
+  const env = readSettings(process.env);
+  const { http } = await createServer(
+    {
+      databaseUrl: env.DATABASE_URL,
+      filesDir: env.FILES_DIR,
+      logLevel: env.LOG_LEVEL,
+      secret: env.SESSION_SECRET,
+      publicUrl: new URL(env.PUBLIC_URL).origin,
+      websiteDir: WEBSITE_DIR,
+      trustedProxies: env.TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean),
+      mapStyleUrl: env.MAP_STYLE_URL,
+    },
+    {
+      clock: systemClock,
+      mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
+      notifier: env.EXPO_ACCESS_TOKEN ? expoNotifier(env.EXPO_PUSH_URL, env.EXPO_ACCESS_TOKEN) : null,
+    },
+  );
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void http.close());
+  await http.listen({ host: env.HOST, port: env.PORT });
+}
+
+await main().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+});
