@@ -1,0 +1,2 @@
+import './src/platform/validation';
+import 'expo-router/entry';

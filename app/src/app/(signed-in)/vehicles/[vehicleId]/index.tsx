@@ -1,0 +1,1 @@
+export { OwnVehicleScreen as default } from '../../../../features/garage/vehicles/OwnVehicleScreen';

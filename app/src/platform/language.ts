@@ -1,0 +1,37 @@
+import './intl';
+import { i18n, type Messages } from '@lingui/core';
+import { compileMessage } from '@lingui/message-utils/compileMessage';
+import type { Locale } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+import { setDefaultOptions } from 'date-fns/setDefaultOptions';
+import { getLocales } from 'expo-localization';
+import { LANGUAGES, type Language } from '@garage/core/measures/languages';
+import { remembered } from './remembered';
+
+/** Each in itself, so that anyone can find their own. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ka: 'ქართული', ru: 'Русский' };
+
+// English stands in the source, and the others are fetched only when chosen.
+const LOADERS: Record<Language, () => Promise<[{ messages: Messages }, Locale]>> = {
+  en: () => Promise.resolve([{ messages: {} }, enUS]),
+  ka: () => Promise.all([import('../locales/ka'), import('date-fns/locale/ka').then(({ ka }) => ka)]),
+  ru: () => Promise.all([import('../locales/ru'), import('date-fns/locale/ru').then(({ ru }) => ru)]),
+};
+
+const choice = remembered<{ language: Language | null }>('device', 'language', { language: null });
+
+const deviceLanguage = (): Language =>
+  getLocales().flatMap(({ languageCode }) => LANGUAGES.filter((language) => language === languageCode))[0] ?? 'en';
+
+export const currentLanguage = (): Language => choice.getState().language ?? deviceLanguage();
+
+export async function loadLanguage(language = currentLanguage()): Promise<void> {
+  const [{ messages }, locale] = await LOADERS[language]();
+  setDefaultOptions({ locale });
+  i18n.setMessagesCompiler(compileMessage).loadAndActivate({ locale: language, messages });
+}
+
+export async function chooseLanguage(language: Language): Promise<void> {
+  await loadLanguage(language);
+  choice.setState({ language });
+}

@@ -1,0 +1,39 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { format as formatDate } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { noonOf, type Day } from '@garage/core/measures/days';
+import { formatMoney, formatNumber } from '@garage/core/measures/format';
+import type { Language } from '@garage/core/measures/languages';
+import type { Instant } from '@garage/core/measures/time';
+import { fromKm, type DistanceUnit } from '@garage/core/measures/units';
+
+const language = (): Language => i18n.locale as Language;
+const number = (value: number, digits = 0, maxDigits = digits): string =>
+  formatNumber(value, language(), digits, maxDigits);
+const distanceUnit = (unit: DistanceUnit): string => (unit === 'km' ? t`km` : t`mi`);
+
+/** Figures and dates in the user's language. Screens are drawn anew when that changes. */
+export const format = {
+  number,
+  money: (minor: number, currency: string, digits?: number): string =>
+    formatMoney({ minor, currency }, language(), digits),
+  distanceUnit,
+  /** A stored reading or distance in a vehicle's unit. */
+  odometer: (km: number, unit: DistanceUnit): string => `${number(fromKm(km, unit))}\u00a0${distanceUnit(unit)}`,
+  /** How far away something is. */
+  metres: (metres: number): string =>
+    metres < 999.5
+      ? `${number(metres)}\u00a0${t`m`}`
+      : `${number(metres / 1000, metres < 10_000 ? 1 : 0)}\u00a0${t`km`}`,
+  day: (day: Day): string => formatDate(noonOf(day), 'd MMM yyyy'),
+  /** Takes a day or `YYYY-MM`. */
+  month: (month: string, pattern = 'LLLL yyyy'): string => formatDate(noonOf(`${month.slice(0, 7)}-01`), pattern),
+  time: (instant: Instant): string => formatDate(new Date(instant), 'HH:mm'),
+  dayAndTime: (instant: Instant): string => formatDate(new Date(instant), 'EEE d MMM, HH:mm'),
+  /** "3 hours ago", "in 2 days". */
+  fromNow: (instant: Instant): string => formatDistanceToNowStrict(new Date(instant), { addSuffix: true }),
+};
+
+/** Joins the parts of a line that are present. */
+export const joined = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
