@@ -1,0 +1,122 @@
+// Stands in for the native side of each module. All of the app's own code runs as it does on a phone.
+import * as mockFileSystem from './fileSystem.ts';
+import { openNodeSql as mockOpenSql } from '../../support/nodeSql.ts';
+import { phone as mockPhone } from './phone.ts';
+
+// jest-expo replaces the network with stubs, and these tests talk to a real server.
+const node = process.getBuiltinModule('node:vm').runInThisContext('globalThis');
+for (const name of [
+  'fetch',
+  'Request',
+  'Response',
+  'Headers',
+  'FormData',
+  'Blob',
+  'AbortController',
+  'AbortSignal',
+  'WebSocket',
+]) {
+  Object.defineProperty(globalThis, name, { value: node[name], configurable: true, writable: true });
+}
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: process.getBuiltinModule('node:crypto').randomUUID }));
+jest.mock('expo-file-system', () => mockFileSystem);
+jest.mock('expo-sharing', () => ({ shareAsync: async (uri) => void mockPhone.handedOver.push(uri) }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockOpenSql() }));
+
+jest.mock('expo-sqlite/kv-store', () => {
+  const values = new Map();
+  return {
+    getItemSync: (key) => values.get(key) ?? null,
+    setItemSync: (key, value) => void values.set(key, value),
+    removeItemSync: (key) => values.delete(key),
+    getAllKeysSync: () => [...values.keys()],
+  };
+});
+
+jest.mock('expo-secure-store', () => ({
+  getItem: (name) => mockPhone.keychain.get(name) ?? null,
+  setItem: (name, value) => void mockPhone.keychain.set(name, value),
+  deleteItemAsync: async (name) => void mockPhone.keychain.delete(name),
+}));
+
+jest.mock('expo-notifications', () => {
+  const permission = async () => ({ granted: mockPhone.notificationsAllowed, canAskAgain: false });
+  const nothing = async () => undefined;
+  return {
+    AndroidImportance: {},
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    getPermissionsAsync: permission,
+    requestPermissionsAsync: permission,
+    scheduleNotificationAsync: async (request) => mockPhone.scheduled.push(request),
+    cancelAllScheduledNotificationsAsync: async () => mockPhone.scheduled.splice(0),
+    getLastNotificationResponse: () => null,
+    addNotificationResponseReceivedListener: () => ({ remove: nothing }),
+    setNotificationHandler: nothing,
+    setNotificationChannelAsync: nothing,
+    dismissAllNotificationsAsync: nothing,
+    unregisterForNotificationsAsync: nothing,
+  };
+});
+
+jest.mock('expo-location', () => {
+  const permission = async () => ({
+    status: mockPhone.locationPermission,
+    granted: mockPhone.locationPermission === 'granted',
+  });
+  const repeat = async (report) => {
+    const timer = setInterval(report, 200);
+    return { remove: () => clearInterval(timer) };
+  };
+  const fixAt = ({ lat, lng }) => ({ coords: { latitude: lat, longitude: lng, accuracy: 8 }, timestamp: Date.now() });
+  return {
+    Accuracy: {},
+    PermissionStatus: { UNDETERMINED: 'undetermined' },
+    getForegroundPermissionsAsync: permission,
+    requestForegroundPermissionsAsync() {
+      if (mockPhone.locationPermission === 'undetermined') mockPhone.locationPermission = 'granted';
+      return permission();
+    },
+    watchPositionAsync: (_options, onFix) => repeat(() => mockPhone.position && onFix(fixAt(mockPhone.position))),
+    watchHeadingAsync: (onHeading) =>
+      repeat(
+        () =>
+          mockPhone.heading !== null &&
+          onHeading({ trueHeading: mockPhone.heading, magHeading: mockPhone.heading, accuracy: 3 }),
+      ),
+  };
+});
+
+jest.mock('react-native-image-picker', () => {
+  async function launch() {
+    if (mockPhone.photo === 'denied') return { errorCode: 'permission' };
+    mockPhone.files.set('file:///camera/photo.jpg', mockPhone.photo);
+    return { assets: [{ uri: 'file:///camera/photo.jpg', fileName: 'photo.jpg' }] };
+  }
+  return { launchCamera: launch, launchImageLibrary: launch };
+});
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: {},
+  ImageManipulator: { manipulate: (uri) => ({ renderAsync: async () => ({ saveAsync: async () => ({ uri }) }) }) },
+}));
+
+// With no layout engine, a list would measure itself as empty.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(60),
+  };
+});

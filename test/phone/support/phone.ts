@@ -1,0 +1,17 @@
+/** The state of the pretended phone. Tests set what it senses and read what the app asked of it. */
+export const phone = {
+  keychain: new Map(),
+  files: new Map(),
+  notificationsAllowed: true,
+  scheduled: [],
+  /** `granted`, `denied` or `undetermined`; when asked, the user allows. */
+  locationPermission: 'granted',
+  /** Null is a place with no fix. */
+  position: { lat: 41.7151, lng: 44.7871 },
+  /** Null is a phone with no compass. */
+  heading: null,
+  /** The bytes that the camera and the photo library give, or `denied`. */
+  photo: 'denied',
+  /** Addresses of the files that were handed to the share sheet or the system's viewer. */
+  handedOver: [],
+};

@@ -1,0 +1,142 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { hasCode } from '@garage/core/api/errors';
+import { vehicleIdOf } from '@garage/core/garage/tables';
+import { deleteRecord, saveRecords } from '../../app/src/store/garage/edits.ts';
+import { seededRandom } from '../../dev/random.ts';
+import { newRecord } from '../../dev/records.ts';
+import { beginCommits } from '../../server/src/features/garage/commits.ts';
+import { vehiclesOf } from '../../server/src/features/garage/reads.ts';
+import { insertRows, moveVehicle } from '../../server/src/features/garage/writes.ts';
+import { backUp } from './backups.ts';
+import { startDevice } from './device.ts';
+
+export const WRITTEN_FIELDS = { vehicles: ['model', 'plate'], costs: ['title', 'notes'], parts: ['name', 'notes'] };
+
+/** Has PostgreSQL itself note each value that reaches a row, as a witness that owes nothing to the sync code. */
+async function witnessArrivals(db) {
+  await sql`
+    create table arrivals (position serial, era int default 0, id uuid, field text, value text);
+    create function note_arrivals() returns trigger language plpgsql as $$ begin
+      insert into arrivals (id, field, value)
+      select new.id, key, value from jsonb_each_text(to_jsonb(new))
+      where value like 'write-%' and value is distinct from to_jsonb(old) ->> key;
+      return new;
+    end $$`.execute(db);
+  for (const table of Object.keys(WRITTEN_FIELDS)) {
+    await sql`create trigger witness after insert or update on ${sql.table(table)} for each row execute function note_arrivals()`.execute(
+      db,
+    );
+  }
+}
+
+/** Two owners with two devices each, and all that can happen to them. Every value written is unique. */
+export async function createWorld(server, seed) {
+  const random = seededRandom(seed);
+  const pick = (items) => items[Math.floor(random() * items.length)];
+  const world = { devices: [], writes: [], deletedIds: new Set(), isNetworkFlaky: true };
+  await witnessArrivals(server.db);
+
+  const flakyNetwork = (luck) => async (send) => {
+    if (!world.isNetworkFlaky) return send();
+    if (luck() < 0.1) throw new Error('The request was lost.');
+    const reply = await send();
+    await sleep(luck() * 10);
+    if (luck() < 0.2) throw new Error('The reply was lost.');
+    return reply;
+  };
+  const owners = [await server.signUp(), await server.signUp()];
+  for (const [index, owner] of [...owners, ...owners].entries()) {
+    world.devices.push(await startDevice(server, owner, flakyNetwork(seededRandom(seed + index + 1))));
+  }
+
+  const running = new Map();
+  const inBackground = (key, work) =>
+    void (
+      running.has(key) ||
+      running.set(
+        key,
+        work().then(() => running.delete(key)),
+      )
+    );
+  world.settle = () => Promise.all(running.values());
+
+  async function write(device, { table, id, fields }, isNew) {
+    const field = pick(WRITTEN_FIELDS[table]);
+    const value = `write-${world.writes.length}`;
+    world.writes.push({ device, id, field, value, vehicleId: vehicleIdOf(table, { ...fields, id }) });
+    await saveRecords(device, {
+      table,
+      id,
+      fields: { ...fields, [field]: value },
+      changed: isNew ? undefined : [field, 'currency'],
+    });
+  }
+
+  const withRow = (act) => async (device) => {
+    const held = pick(await device.rows());
+    if (held) await act(device, held.table, held.row);
+  };
+  const addChild = (device, vehicleId, id) =>
+    write(device, newRecord(pick(['costs', 'parts']), { vehicleId }, id), true);
+
+  function slowCommit([first, second], work) {
+    inBackground(Symbol(), () =>
+      server.db.transaction().execute(async (trx) => {
+        const commits = await beginCommits(trx, [first.id, second.id], new Date());
+        const vehicle = pick(await vehiclesOf(trx, first.id));
+        if (vehicle) await work(commits, vehicle.id);
+        await sleep(20);
+      }),
+    );
+  }
+  const eitherWayRound = () => (random() < 0.5 ? owners : owners.toReversed());
+  let restore;
+
+  const events = {
+    addVehicle: [3, (device) => write(device, newRecord('vehicles'), true)],
+    addRecord: [16, withRow((device, table, row) => addChild(device, vehicleIdOf(table, row)))],
+    edit: [30, withRow((device, table, row) => write(device, { table, id: row.id, fields: row }))],
+    invalidEdit: [
+      2,
+      withRow((device, table, row) => write(device, { table, id: row.id, fields: { ...row, currency: 'lari' } })),
+    ],
+    remove: [4, withRow((device, table, row) => world.deletedIds.add(row.id) && deleteRecord(device, table, row.id))],
+    sync: [
+      32,
+      (device) =>
+        inBackground(device, () => device.sync().catch((error) => hasCode(error, 'offline') || Promise.reject(error))),
+    ],
+    wait: [20, () => sleep(15)],
+    restart: [3, async (device) => (await running.get(device), device.restart())],
+    useAnothersIds: [
+      2,
+      async (device) => {
+        const vehicle = pick(await vehiclesOf(server.db, owners.find((owner) => owner !== device.owner).id));
+        if (!vehicle || (await device.db.find('vehicles', vehicle.id))) return;
+        await write(device, newRecord('vehicles', {}, vehicle.id), true);
+        await addChild(device, vehicle.id);
+      },
+    ],
+    transfer: [3, () => slowCommit(eitherWayRound(), ([from, to], vehicleId) => moveVehicle(from, to, vehicleId))],
+    slowImport: [
+      3,
+      () =>
+        slowCommit(eitherWayRound(), ([commit], vehicleId) => {
+          const { id, fields } = newRecord('costs', { vehicleId });
+          return insertRows(commit, 'costs', [{ id, ...fields }], 'import');
+        }),
+    ],
+    backUpOrRestore: [
+      0.7,
+      async () => {
+        await world.settle();
+        if (restore) await sql`update arrivals set era = era - 1`.execute(server.db);
+        restore = await (restore ? restore() : backUp(server));
+      },
+    ],
+  };
+  const lottery = Object.values(events).flatMap(([weight, event]) => Array(weight * 10).fill(event));
+  world.step = () => pick(lottery)(pick(world.devices));
+  return world;
+}
