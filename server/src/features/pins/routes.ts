@@ -1,10 +1,23 @@
+import { errors } from '@garage/core/api/errors';
+import { DAY_MS, instantAfter } from '@garage/core/measures/time';
+import { createPin, deletePin, getPin } from '@garage/core/pins/contracts';
 import type { Api } from '../../platform/api.ts';
 import type { Context } from '../../platform/context.ts';
-import type { Transaction } from '../../platform/database.ts';
-import type { Platform } from '../../platform/platform.ts';
+import { addPin, livePin, removePin, type PinHooks } from './pins.ts';
 
-export const registerPins: (
-  api: Api,
-  context: Context,
-  hooks: { beforeRemoval: (platform: Platform, trx: Transaction, pinId: string) => Promise<void> },
-) => void = () => undefined;
+// Long enough for an operator to work a report about one.
+const EXPIRED_KEPT_MS = 30 * DAY_MS;
+
+export function registerPins(api: Api, context: Context, hooks: PinHooks): void {
+  const { db, clock, jobs } = context;
+
+  api.handle(createPin, ({ userId, body }) => addPin(context, userId, body));
+  api.handle(getPin, ({ params }) => livePin(db, clock.now(), params.pinId));
+  api.handle(deletePin, async ({ userId, params }) => {
+    if (!(await removePin(context, params.pinId, { ...hooks, authorId: userId }))) throw errors.not_found();
+  });
+
+  jobs.every('37 3 * * *', 'forget-expired-pins', () =>
+    db.deleteFrom('pins').where('expiresAt', '<', instantAfter(clock.now(), -EXPIRED_KEPT_MS)).execute(),
+  );
+}
