@@ -1,0 +1,50 @@
+import { plural, t } from '@lingui/core/macro';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { openingAt, type WeeklyHours } from '@garage/core/providers/hours';
+import type { ProviderSummary } from '@garage/core/providers/listing';
+import { localDayOf, localTimeOf } from '@garage/core/providers/localTime';
+import { Badge } from '../../ui/Badge';
+import { format } from '../../ui/format';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme';
+import { dayText } from './localFormat';
+import { SampleBadge } from './sources';
+
+type Facts = Pick<ProviderSummary, 'rating' | 'ratingCount' | 'hours' | 'source'>;
+
+/** Its rating, whether it is open now, and whether it is a sample. What is not known is left out. */
+export function ProviderFacts({ provider: { rating, ratingCount, hours, source } }: { provider: Facts }): ReactNode {
+  if (rating === null && !hours && source !== 'sample') return null;
+  return (
+    <Row gap="sm" wrap>
+      {rating !== null && <Rating rating={rating} count={ratingCount} />}
+      {hours && <Badge {...openingBadge(hours)} />}
+      <SampleBadge source={source} />
+    </Row>
+  );
+}
+
+function Rating({ rating, count }: { rating: number; count: number }): ReactNode {
+  const { warning } = useColors();
+  const stars = format.number(rating, 1);
+  const label = plural(count, { one: `Rated ${stars} after # visit`, other: `Rated ${stars} after # visits` });
+  return (
+    <Row gap="xs" accessible role="img" aria-label={label}>
+      <Star size={14} color={warning} fill={warning} />
+      <Text variant="label">{stars}</Text>
+      <Text variant="caption" color="muted">{`(${format.number(count)})`}</Text>
+    </Row>
+  );
+}
+
+function openingBadge(hours: WeeklyHours, now = new Date()): Parameters<typeof Badge>[0] {
+  const { isOpen, until } = openingAt(hours, now);
+  if (!until) return isOpen ? { label: t`Open now, 24 hours`, tone: 'success' } : { label: t`Closed` };
+  const time = localTimeOf(until);
+  if (isOpen) return { label: t`Open now, until ${time}`, tone: 'success' };
+  if (localDayOf(until) === localDayOf(now)) return { label: t`Closed, opens at ${time}` };
+  const weekday = dayText(localDayOf(until), 'EEE');
+  return { label: t`Closed, opens ${weekday} ${time}` };
+}

@@ -1,0 +1,58 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { errors } from '@garage/core/api/errors';
+import type { Position } from '@garage/core/measures/geo';
+import type { NearbyProvider, ProviderKind, ProviderSummary } from '@garage/core/providers/listing';
+import { searchText } from '@garage/core/providers/searchText';
+import type { Database, Tables } from '../../platform/database.ts';
+import { metresFrom, nearestTo } from '../../platform/nearby.ts';
+
+const isBookable = sql<boolean>`(
+  providers.hours is not null
+  and exists (select from provider_members where provider_id = providers.id)
+  and exists (select from catalog_items where provider_id = providers.id)
+)`;
+
+export const selectSummaries = (db: Database): SelectQueryBuilder<Tables, 'providers', ProviderSummary> =>
+  db
+    .selectFrom('providers')
+    .select(['id', 'source', 'kind', 'name', 'nameKa', 'address', 'phone', 'lat', 'lng', 'hours'])
+    .select(['rating', 'ratingCount', isBookable.as('isBookable')]);
+
+export const selectNearest = (db: Database, from: Position): SelectQueryBuilder<Tables, 'providers', NearbyProvider> =>
+  selectSummaries(db).select(metresFrom(from).as('distanceM')).orderBy(nearestTo(from));
+
+export const summaryOf = (db: Database, providerId: string): Promise<ProviderSummary> =>
+  selectSummaries(db)
+    .where('id', '=', providerId)
+    .executeTakeFirstOrThrow(() => errors.not_found());
+
+export async function nearestProviders(
+  db: Database,
+  from: Position,
+  kinds: readonly ProviderKind[],
+  limit: number,
+): Promise<NearbyProvider[]> {
+  // Each kind has an index of its own.
+  const ofEachKind = await Promise.all(
+    kinds.map((kind) => selectNearest(db, from).where('kind', '=', kind).limit(limit).execute()),
+  );
+  return ofEachKind
+    .flat()
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .slice(0, limit);
+}
+
+/** The nearest providers whose names or address hold every word that was typed, in any alphabet. */
+export async function searchProviders(
+  db: Database,
+  from: Position,
+  typed: string,
+  limit: number,
+): Promise<NearbyProvider[]> {
+  const words = searchText(typed);
+  if (words === '') return [];
+  return selectNearest(db, from)
+    .where((eb) => eb.and(words.split(' ').map((word) => eb('search', 'like', `%${word}%`))))
+    .limit(limit)
+    .execute();
+}
