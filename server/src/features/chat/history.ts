@@ -1,0 +1,61 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Person } from '@garage/core/account/contracts';
+import { errors } from '@garage/core/api/errors';
+import { MESSAGES_PER_PAGE, type Message, type MessagePage } from '@garage/core/chat/contracts';
+import type { Database } from '../../platform/database.ts';
+import { notBlocked } from './blocks.ts';
+import { placeIn } from './rooms.ts';
+
+const sender = sql<Person>`(
+  select json_build_object('id', id, 'username', username, 'avatarId', avatar_id)
+  from profiles where profiles.id = messages.sender_id)`;
+
+/** Selects a `Message` from `messages`. */
+export const MESSAGE = [
+  'messages.id',
+  'messages.roomId',
+  'messages.seq',
+  'messages.text',
+  'messages.location',
+  'messages.isRemoved',
+  'messages.sentAt',
+  sender.as('sender'),
+] as const;
+
+/** Whether a row of `roomMembers` may see a row of `messages`: the one rule behind history, sockets and pushes. */
+export const IS_VISIBLE: RawBuilder<boolean> = sql`(
+  messages.room_id = room_members.room_id
+  and messages.seq > room_members.hidden_seq
+  and ${notBlocked(sql.ref('roomMembers.userId'), sql.ref('messages.senderId'))})`;
+
+export const IS_UNREAD: RawBuilder<boolean> = sql`(
+  ${IS_VISIBLE}
+  and messages.seq > room_members.read_seq
+  and messages.sender_id <> room_members.user_id
+  and not messages.is_removed)`;
+
+export async function pageOf(db: Database, userId: string, roomId: string, before = Infinity): Promise<MessagePage> {
+  // Everything up to the head has committed, so a reader who holds it has missed nothing.
+  const { lastSeq: head } = await placeIn(db, roomId, userId);
+  const messages = await db
+    .selectFrom(['messages', 'roomMembers'])
+    .select(MESSAGE)
+    .where('roomMembers.roomId', '=', roomId)
+    .where('roomMembers.userId', '=', userId)
+    .where(IS_VISIBLE)
+    .where('seq', '<=', Math.min(head, before - 1))
+    .orderBy('seq', 'desc')
+    .limit(MESSAGES_PER_PAGE + 1)
+    .execute();
+  return { messages: messages.slice(0, MESSAGES_PER_PAGE), head, hasOlder: messages.length > MESSAGES_PER_PAGE };
+}
+
+/** Throws `not_found` unless the user may see the message. */
+export const messageSeenBy = (db: Database, userId: string, messageId: string): Promise<Message> =>
+  db
+    .selectFrom(['messages', 'roomMembers'])
+    .select(MESSAGE)
+    .where('messages.id', '=', messageId)
+    .where('roomMembers.userId', '=', userId)
+    .where(IS_VISIBLE)
+    .executeTakeFirstOrThrow(() => errors.not_found());

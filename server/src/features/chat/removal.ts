@@ -1,0 +1,31 @@
+import { errors } from '@garage/core/api/errors';
+import type { Database } from '../../platform/database.ts';
+import type { Announce } from './announcements.ts';
+import { messageSeenBy } from './history.ts';
+import { roomFor, type RoomKinds } from './rooms.ts';
+
+/** Throws `not_found` unless the user wrote the message or moderates its room. */
+export async function assertMayRemove(db: Database, kinds: RoomKinds, userId: string, messageId: string): Promise<void> {
+  const { sender, roomId } = await messageSeenBy(db, userId, messageId);
+  if (sender.id === userId) return;
+  const { isModerator } = await roomFor(db, kinds, userId, roomId);
+  if (!isModerator) throw errors.not_found();
+}
+
+/** Erases a message's content: from history, from open screens, and from the inboxes that may quote it. */
+export async function eraseMessage(db: Database, announce: Announce, messageId: string): Promise<void> {
+  await db
+    .with('erased', (query) =>
+      query
+        .updateTable('messages')
+        .set({ text: '', location: null, isRemoved: true })
+        .where('id', '=', messageId)
+        .returning(['roomId', 'senderId']),
+    )
+    .deleteFrom('notifications')
+    .using('erased')
+    .whereRef('collapseKey', '=', 'erased.roomId')
+    .whereRef('actorId', '=', 'erased.senderId')
+    .execute();
+  await announce(messageId);
+}
