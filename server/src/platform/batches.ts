@@ -5,7 +5,10 @@ interface Waiting<Item> {
 }
 
 /** Runs one batch at a time, in order. A lone item starts at once, and those that arrive meanwhile share the next run. */
-export function inBatches<Item>(size: number, work: (items: Item[]) => Promise<unknown>): (item: Item) => Promise<void> {
+export function inBatches<Item>(
+  size: number,
+  work: (items: Item[]) => Promise<unknown>,
+): (item: Item) => Promise<void> {
   const waiting: Waiting<Item>[] = [];
   let isRunning = false;
 

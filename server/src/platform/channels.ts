@@ -26,7 +26,13 @@ interface Subscription {
 }
 
 /** Listens on a connection of its own, and makes a new one whenever that is lost. The result stops it. */
-export async function subscribe({ databaseUrl, channel, log, onPayload, onResumed }: Subscription): Promise<() => Promise<void>> {
+export async function subscribe({
+  databaseUrl,
+  channel,
+  log,
+  onPayload,
+  onResumed,
+}: Subscription): Promise<() => Promise<void>> {
   let client: pg.Client;
   let timer: NodeJS.Timeout | undefined;
   let isStopped = false;

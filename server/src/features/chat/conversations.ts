@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { errors } from '@garage/core/api/errors';
 import { LISTED_CONVERSATIONS, MAX_UNREAD, type Conversation } from '@garage/core/chat/contracts';
 import type { Instant } from '@garage/core/measures/time';
 import type { Database } from '../../platform/database.ts';
@@ -16,7 +17,9 @@ export async function conversationsOf(db: Database, kinds: RoomKinds, userId: st
       'readSeq',
       'newest.id as newestId',
       eb.fn.coalesce('newest.sentAt', 'joinedAt').as('activeAt'),
-      sql<number>`(select count(*) from (select from messages where ${IS_UNREAD} limit ${MAX_UNREAD}) as counted)`.as('unread'),
+      sql<number>`(select count(*) from (select from messages where ${IS_UNREAD} limit ${MAX_UNREAD}) as counted)`.as(
+        'unread',
+      ),
     ])
     .where('userId', '=', userId)
     // Opening a chat with someone shows them nothing until a message is sent.
@@ -31,7 +34,12 @@ export async function conversationsOf(db: Database, kinds: RoomKinds, userId: st
     .where((eb) => eb('id', '=', eb.fn.any(eb.val(rooms.flatMap(({ newestId }) => newestId ?? [])))))
     .execute();
   const lastMessages = new Map(messages.map((message) => [message.roomId, message]));
-  const headers = await headersOf(db, kinds, userId, rooms.map(({ id }) => id));
+  const headers = await headersOf(
+    db,
+    kinds,
+    userId,
+    rooms.map(({ id }) => id),
+  );
   return rooms.flatMap((room) => {
     const header = headers.get(room.id);
     return header ? { ...room, ...header, lastMessage: lastMessages.get(room.id) ?? null } : [];

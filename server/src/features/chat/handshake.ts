@@ -29,7 +29,8 @@ export function greet(socket: WebSocket, authenticate: Authenticate, readers: Re
         clearTimeout(deadline);
         readers.add(sessionId, socket);
       },
-      (error: unknown) => socket.close(hasCode(error, 'unauthorized') ? CLOSE_CODES.unauthorized : CLOSE_CODES.tryLater),
+      (error: unknown) =>
+        socket.close(hasCode(error, 'unauthorized') ? CLOSE_CODES.unauthorized : CLOSE_CODES.tryLater),
     );
   });
 }

@@ -70,5 +70,8 @@ async function closeEndedSessions({ db, clock }: Context, readers: Readers): Pro
   const { rows } = await sql<{ id: string }>`
     select id from unnest(${readers.sessionIds}::uuid[]) as held (id)
     where not exists (select from sessions where sessions.id = held.id and expires_at > ${clock.now()})`.execute(db);
-  readers.close(rows.map(({ id }) => id), CLOSE_CODES.unauthorized);
+  readers.close(
+    rows.map(({ id }) => id),
+    CLOSE_CODES.unauthorized,
+  );
 }

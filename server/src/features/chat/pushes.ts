@@ -22,7 +22,9 @@ export async function tellThoseNotLooking(platform: Platform, kinds: RoomKinds, 
   await db.transaction().execute(async (trx) => {
     for (const [seq, members] of Map.groupBy(await claimUntold(trx, roomId), ({ pushedSeq }) => pushedSeq)) {
       const to = members.map(({ userId }) => userId);
-      const header = (await headersOf(trx, kinds, to[0]!, [roomId])).get(roomId);
+      // A group has one title for everyone, and a message in a room of two has one recipient.
+      const [viewerId] = to;
+      const header = viewerId && (await headersOf(trx, kinds, viewerId, [roomId])).get(roomId);
       const message = await trx
         .selectFrom('messages')
         .select(MESSAGE)

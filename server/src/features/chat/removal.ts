@@ -5,7 +5,12 @@ import { messageSeenBy } from './history.ts';
 import { roomFor, type RoomKinds } from './rooms.ts';
 
 /** Throws `not_found` unless the user wrote the message or moderates its room. */
-export async function assertMayRemove(db: Database, kinds: RoomKinds, userId: string, messageId: string): Promise<void> {
+export async function assertMayRemove(
+  db: Database,
+  kinds: RoomKinds,
+  userId: string,
+  messageId: string,
+): Promise<void> {
   const { sender, roomId } = await messageSeenBy(db, userId, messageId);
   if (sender.id === userId) return;
   const { isModerator } = await roomFor(db, kinds, userId, roomId);

@@ -31,7 +31,10 @@ export async function send(platform: Platform, announce: Announce, sending: Send
 }
 
 /** One statement, so that the room is locked for no longer than the commit takes. */
-function append({ db, clock }: Platform, { id, roomId, senderId, text, location }: Sending): Promise<Message & { needsPush: boolean }> {
+function append(
+  { db, clock }: Platform,
+  { id, roomId, senderId, text, location }: Sending,
+): Promise<Message & { needsPush: boolean }> {
   const now = clock.now().toISOString();
   // A mark this old belongs to a job that was never queued.
   const lapsed = instantAfter(now, -MINUTE_MS);

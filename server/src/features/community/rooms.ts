@@ -23,7 +23,11 @@ export const communityRooms: RoomKind = {
 export const directRooms: RoomKind = {
   async describe(db, viewerId, pairs) {
     const otherIds = pairs.flatMap((pair) => pair.split('_')).filter((id) => id !== viewerId);
-    const others = await db.selectFrom('profiles').select(['id', 'username', 'avatarId']).where('id', 'in', otherIds).execute();
+    const others = await db
+      .selectFrom('profiles')
+      .select(['id', 'username', 'avatarId'])
+      .where('id', 'in', otherIds)
+      .execute();
     return others.map((person) => ({
       subject: partsOfRoom(directRoomIdOf(viewerId, person.id)).subject,
       title: person.username,
