@@ -2,8 +2,14 @@
 import { spawn } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import cors from '@fastify/cors';
+import { openAiAnalyzer } from '../server/src/adapters/openAiAnalyzer.ts';
 import { createServer } from '../server/src/createServer.ts';
-import { DEFAULT_MAP_STYLE_URL, LOCAL_DATABASE_URL, LOCAL_FILES_DIR } from '../server/src/settings.ts';
+import {
+  DEFAULT_MAP_STYLE_URL,
+  LOCAL_DATABASE_URL,
+  LOCAL_FILES_DIR,
+  readModelSettings,
+} from '../server/src/settings.ts';
 import { registerConsole } from './console/routes.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 import { DEMO_ACCOUNTS } from './samples/accounts.ts';
@@ -31,6 +37,7 @@ await createDatabaseIfMissing(DATABASE_URL).catch((error: Error & { code?: strin
   ),
 );
 
+const model = await Promise.try(readModelSettings, process.env).catch((error: Error) => giveUp(error.message));
 const standIns = createStandIns();
 standIns.mailer.onMail = ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`);
 
@@ -45,7 +52,7 @@ const { http, context } = await createServer(
     trustedProxies: [],
     mapStyleUrl: MAP_STYLE_URL,
   },
-  standIns,
+  { ...standIns, ...(model && { analyzer: openAiAnalyzer(model) }) },
 );
 // Here Expo serves the website, from another port.
 await http.register(cors, { origin: new RegExp(`:${WEB_PORT}$`), methods: '*', maxAge: 600 });

@@ -1,6 +1,7 @@
 import { DEMO_ACCOUNTS } from '../samples/accounts.ts';
 import type { StandIns } from '../standIns/standIns.ts';
 import { html, type Html } from './html.ts';
+import { switchOf } from './switches.ts';
 
 const SHOWN = 20;
 
@@ -16,7 +17,7 @@ const table = (rows: string[][], whenEmpty: string): Html =>
         )}
       </table>`;
 
-export const consolePage = ({ mailer, notifier }: StandIns, websiteUrl: string): Html =>
+export const consolePage = (standIns: StandIns, websiteUrl: string): Html =>
   html`<!doctype html>
     <html lang="en">
       <head>
@@ -53,7 +54,7 @@ export const consolePage = ({ mailer, notifier }: StandIns, websiteUrl: string):
         <p>What the stand-ins received. The website is at <a href="${websiteUrl}">${websiteUrl}</a>.</p>
         <h2>Mail</h2>
         ${table(
-          mailer.sent.map(({ to, subject }) => [to, subject]),
+          standIns.mailer.sent.map(({ to, subject }) => [to, subject]),
           'Sign-in codes will show here.',
         )}
         <h2>Demo accounts</h2>
@@ -63,8 +64,16 @@ export const consolePage = ({ mailer, notifier }: StandIns, websiteUrl: string):
         )}
         <h2>Pushes</h2>
         ${table(
-          notifier.sent.map(({ title, body, route }) => [title, body, route]),
+          standIns.notifier.sent.map(({ title, body, route }) => [title, body, route]),
           'None yet. Only the phone app registers for pushes.',
         )}
+        <h2>AI</h2>
+        ${switchOf(standIns, 'analyzer')}
+        ${table(
+          standIns.analyzer.asked.map(({ vehicle, mode, description }) => [vehicle.model, mode, description]),
+          'No checks yet. With AI_BASE_URL and AI_MODEL set, they go to that model instead.',
+        )}
+        <h2>Payments</h2>
+        ${switchOf(standIns, 'payments')}
       </body>
     </html>`;

@@ -1,7 +1,9 @@
 import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
 import { errors } from '@garage/core/api/errors';
 import type { StandIns } from '../standIns/standIns.ts';
 import { consolePage } from './page.ts';
+import { SWITCHES } from './switches.ts';
 
 const LOOPBACK = /^(::1|(::ffff:)?127\.[\d.]+)$/;
 
@@ -17,6 +19,13 @@ export async function registerConsole(http: FastifyInstance, standIns: StandIns,
         to ? standIns.mailer.to(to) : standIns.mailer.sent,
       );
       dev.get('/pushes', hidden, () => standIns.notifier.sent);
+      for (const [name, behaviours] of Object.entries(SWITCHES)) {
+        const schema = { hide: true, querystring: z.object({ behaviour: z.enum(behaviours) }) };
+        dev.post(`/${name}`, { schema }, ({ query }, reply) => {
+          Object.assign(standIns[name as keyof typeof SWITCHES], query);
+          return reply.redirect('/dev', 303);
+        });
+      }
       done();
     },
     { prefix: '/dev' },

@@ -1,11 +1,13 @@
 import { expoNotifier } from './adapters/expoNotifier.ts';
+import { openAiAnalyzer } from './adapters/openAiAnalyzer.ts';
 import { smtpMailer } from './adapters/smtpMailer.ts';
 import { systemClock } from './adapters/systemClock.ts';
 import { createServer } from './createServer.ts';
-import { readSettings, WEBSITE_DIR } from './settings.ts';
+import { readModelSettings, readSettings, WEBSITE_DIR } from './settings.ts';
 
 async function main(): Promise<void> {
   const env = readSettings(process.env);
+  const model = readModelSettings(process.env);
   const { http } = await createServer(
     {
       databaseUrl: env.DATABASE_URL,
@@ -21,6 +23,8 @@ async function main(): Promise<void> {
       clock: systemClock,
       mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
       notifier: env.EXPO_ACCESS_TOKEN ? expoNotifier(env.EXPO_PUSH_URL, env.EXPO_ACCESS_TOKEN) : null,
+      analyzer: model && openAiAnalyzer(model),
+      payments: null,
     },
   );
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void http.close());

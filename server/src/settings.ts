@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+import type { ModelSettings } from './adapters/openAiAnalyzer.ts';
 
 export const LOCAL_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/garage';
 export const LOCAL_FILES_DIR = fileURLToPath(new URL('../../.data/files', import.meta.url));
@@ -24,10 +25,27 @@ const environment = z.object({
   EXPO_PUSH_URL: z.url().default('https://exp.host/--/api/v2/push'),
 });
 
-/** Production's settings. Throws one message that names every setting at fault. */
-export function readSettings(env: NodeJS.ProcessEnv): z.infer<typeof environment> {
-  const parsed = environment.safeParse(env);
+const modelEnvironment = z.object({
+  AI_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be the address of an OpenAI-compatible API' }),
+  AI_MODEL: z.string('must name a model').min(1),
+  AI_API_KEY: z.string().optional(),
+});
+
+/** Throws one message that names every setting at fault. */
+function read<Settings>(schema: z.ZodType<Settings>, env: NodeJS.ProcessEnv, manual: string): Settings {
+  const parsed = schema.safeParse(env);
   if (parsed.success) return parsed.data;
   const faults = parsed.error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
-  throw new Error(['These settings need attention (see docs/operations.md):', ...faults].join('\n'));
+  throw new Error([`These settings need attention (see ${manual}):`, ...faults].join('\n'));
+}
+
+/** Production's settings. */
+export const readSettings = (env: NodeJS.ProcessEnv): z.infer<typeof environment> =>
+  read(environment, env, 'docs/operations.md');
+
+/** The assistant's model, or null when none is named. */
+export function readModelSettings(env: NodeJS.ProcessEnv): ModelSettings | null {
+  if (!env.AI_BASE_URL && !env.AI_MODEL) return null;
+  const { AI_BASE_URL, AI_MODEL, AI_API_KEY } = read(modelEnvironment, env, 'docs/ai.md');
+  return { baseUrl: AI_BASE_URL, model: AI_MODEL, apiKey: AI_API_KEY };
 }

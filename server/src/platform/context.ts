@@ -1,6 +1,8 @@
+import type { AiAnalyzer } from '../ports/aiAnalyzer.ts';
 import type { Clock } from '../ports/clock.ts';
 import type { Mailer } from '../ports/mailer.ts';
 import type { Notifier } from '../ports/notifier.ts';
+import type { PaymentProvider } from '../ports/paymentProvider.ts';
 import type { Platform, PlatformSettings } from './platform.ts';
 
 /** The outside world. A service that is not configured is null, and screens say so. */
@@ -8,6 +10,8 @@ export interface Ports {
   clock: Clock;
   mailer: Mailer;
   notifier: Notifier | null;
+  analyzer: AiAnalyzer | null;
+  payments: PaymentProvider | null;
 }
 
 export interface ServerSettings extends PlatformSettings {
