@@ -6,6 +6,8 @@ const FILES = [
   '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
   '@fontsource-variable/inter/files/inter-cyrillic-wght-normal.woff2',
   '@fontsource-variable/noto-sans-georgian/files/noto-sans-georgian-georgian-wght-normal.woff2',
+  'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'maplibre-gl/dist/maplibre-gl.css',
 ];
 
 const folder = new URL('../public/vendor/', import.meta.url);
