@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'ge.garageroadside.app';
 const ACCENT = '#00607A';
+const WIDGET = { name: 'Parking', description: 'The floor and spot where you parked.' };
+const WIDGET_TITLE = 'Find my car';
 
 const config: ExpoConfig = {
   name: 'Garage Roadside',
@@ -42,6 +44,9 @@ const config: ExpoConfig = {
     ],
     '@react-native-community/datetimepicker',
     '@maplibre/maplibre-react-native',
+    ['expo-widgets', { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}`, widgets: [{ ...WIDGET, displayName: WIDGET_TITLE, ios: { supportedFamilies: ['systemSmall', 'systemMedium'] } }] }],
+    // On Android, expo-widgets cannot open the app on a tap.
+    ['react-native-android-widget', { widgets: [{ ...WIDGET, label: WIDGET_TITLE, minWidth: '110dp', minHeight: '110dp', targetCellWidth: 2, targetCellHeight: 2, resizeMode: 'horizontal|vertical' }] }],
   ],
 };
 

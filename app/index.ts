@@ -1,2 +1,6 @@
 import './src/platform/validation';
 import 'expo-router/entry';
+import { startWidget } from './src/features/parking/widget/startWidget';
+
+// Not in a layout: Android also runs this file for the widget alone, with no screen.
+startWidget();

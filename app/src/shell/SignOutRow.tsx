@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { signOut } from '@garage/core/account/contracts';
 import { useGarage } from '../features/garage/GarageProvider';
 import { api } from '../platform/api';
+import { readPin } from '../store/parking/savedPin';
 import { confirm } from '../ui/confirm';
 import { ListRow } from '../ui/ListRow';
 import { toastError } from '../ui/toast';
@@ -17,7 +18,7 @@ export function SignOutRow(): ReactNode {
   const garage = useGarage();
 
   /** A sentence for each thing that exists only on this device. */
-  function losses(): string[] {
+  async function losses(): Promise<string[]> {
     const { unsent, attention } = garage.contents.getState();
     const changes = unsent + attention.length;
     return [
@@ -26,12 +27,13 @@ export function SignOutRow(): ReactNode {
           one: '# change has not reached the server and will be lost.',
           other: '# changes have not reached the server and will be lost.',
         }),
-    ].filter((sentence) => sentence !== false);
+    (await readPin()) !== null && t`Your parking spot is saved only on this device and will be lost.`,
+].filter((sentence) => sentence !== false);
   }
 
   const leaving = useMutation({
     async mutationFn() {
-      const warnings = losses();
+      const warnings = await losses();
       const isConfirmed = await confirm({
         title: t`Sign out?`,
         text: warnings.join(' ') || t`Your garage stays on the server and is removed from this device.`,

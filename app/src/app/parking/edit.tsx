@@ -1,0 +1,1 @@
+export { EditParkingScreen as default } from '../../features/parking/EditParkingScreen';

@@ -1,0 +1,43 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { NO_DETAILS, positionOf, type ParkingPin } from '@garage/core/parking/pin';
+import { locationPermission } from '../../../platform/location/gps';
+import { requestLocation } from '../../../platform/location/useLocation';
+import { changePin, removePin } from '../../../store/parking/savedPin';
+import { toast, toastError } from '../../../ui/toast';
+import { dropPin, type Drop } from './dropPin';
+
+const DOUBLE_TAP_MS = 600;
+
+let lastDrop: Drop | undefined;
+
+const undoTo = (pin: ParkingPin): Parameters<typeof toast>[1] => ({
+  label: t`Undo`,
+  onPress: () => changePin(() => pin).catch(toastError),
+});
+
+/** Asks for location if need be, saves where the device is, and says so. Refused, it saves nothing. */
+export async function saveParking(details = NO_DETAILS): Promise<void> {
+  const isAllowed = (await locationPermission()) === 'granted' || (await requestLocation()) === 'granted';
+  if (!isAllowed) return;
+
+  const drop = await dropPin(details);
+  // After a double tap, Undo must still lead to the pin that the first tap replaced.
+  if (lastDrop?.replaced && isDoubleTap(lastDrop, drop)) drop.replaced = lastDrop.replaced;
+  lastDrop = drop;
+  announce(drop);
+}
+
+const isDoubleTap = (first: Drop, second: Drop): boolean =>
+  second.replaced?.id === first.pin.id && Date.parse(second.pin.savedAt) - Date.parse(first.pin.savedAt) < DOUBLE_TAP_MS;
+
+function announce({ pin, replaced }: Drop): void {
+  const text = positionOf(pin) ? t`Parking saved` : t`Parking saved, with no GPS position so far`;
+  if (replaced) toast(text, undoTo(replaced));
+  else toast(text, pin.floor ? undefined : { label: t`Add floor`, onPress: () => router.navigate('/parking/edit') });
+}
+
+export async function clearParking(): Promise<void> {
+  const cleared = await removePin();
+  if (cleared) toast(t`Parking cleared`, undoTo(cleared));
+}
