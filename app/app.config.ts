@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'ge.garageroadside.app';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const ACCENT = '#00607A';
 const WIDGET = { name: 'Parking', description: 'The floor and spot where you parked.' };
 const WIDGET_TITLE = 'Find my car';
@@ -15,6 +16,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     infoPlist: {
       NSCameraUsageDescription: 'Photograph your car, its papers, or damage to be assessed.',
@@ -23,6 +25,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: ACCENT },
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
@@ -44,9 +48,33 @@ const config: ExpoConfig = {
     ],
     '@react-native-community/datetimepicker',
     '@maplibre/maplibre-react-native',
-    ['expo-widgets', { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}`, widgets: [{ ...WIDGET, displayName: WIDGET_TITLE, ios: { supportedFamilies: ['systemSmall', 'systemMedium'] } }] }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          { ...WIDGET, displayName: WIDGET_TITLE, ios: { supportedFamilies: ['systemSmall', 'systemMedium'] } },
+        ],
+      },
+    ],
     // On Android, expo-widgets cannot open the app on a tap.
-    ['react-native-android-widget', { widgets: [{ ...WIDGET, label: WIDGET_TITLE, minWidth: '110dp', minHeight: '110dp', targetCellWidth: 2, targetCellHeight: 2, resizeMode: 'horizontal|vertical' }] }],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            label: WIDGET_TITLE,
+            minWidth: '110dp',
+            minHeight: '110dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+          },
+        ],
+      },
+    ],
   ],
 };
 

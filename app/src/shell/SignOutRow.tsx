@@ -27,8 +27,8 @@ export function SignOutRow(): ReactNode {
           one: '# change has not reached the server and will be lost.',
           other: '# changes have not reached the server and will be lost.',
         }),
-    (await readPin()) !== null && t`Your parking spot is saved only on this device and will be lost.`,
-].filter((sentence) => sentence !== false);
+      (await readPin()) !== null && t`Your parking spot is saved only on this device and will be lost.`,
+    ].filter((sentence) => sentence !== false);
   }
 
   const leaving = useMutation({

@@ -37,7 +37,11 @@ function layout({ caption, headline, note, footer, isFigure }: WidgetContent, sc
             backgroundColor: colors.accent,
           }}
         >
-          <TextWidget text="P" allowFontScaling={false} style={{ fontSize: 13, fontWeight: 'bold', color: colors.surface }} />
+          <TextWidget
+            text="P"
+            allowFontScaling={false}
+            style={{ fontSize: 13, fontWeight: 'bold', color: colors.surface }}
+          />
         </FlexWidget>
         <TextWidget text={caption} maxLines={1} truncate="END" style={small} />
       </FlexWidget>
@@ -48,7 +52,9 @@ function layout({ caption, headline, note, footer, isFigure }: WidgetContent, sc
           truncate="END"
           style={{ fontSize: isFigure && headline.length <= 8 ? 28 : 16, fontWeight: 'bold', color: colors.accent }}
         />
-        {note !== '' && <TextWidget text={note} maxLines={2} truncate="END" style={{ fontSize: 13, color: colors.text }} />}
+        {note !== '' && (
+          <TextWidget text={note} maxLines={2} truncate="END" style={{ fontSize: 13, color: colors.text }} />
+        )}
         {footer !== '' && <TextWidget text={footer} maxLines={1} truncate="END" style={small} />}
       </FlexWidget>
     </FlexWidget>

@@ -31,7 +31,12 @@ export function CompassCard({ car, walker }: { car: MeasuredPosition; walker: Wh
 
   return (
     <Card gap="xs" style={{ backgroundColor: colors.ground }}>
-      <Dial label={bearing === null ? t`Compass` : t`Arrow to your car`} bearing={bearing} heading={heading ?? 0} colors={colors} />
+      <Dial
+        label={bearing === null ? t`Compass` : t`Arrow to your car`}
+        bearing={bearing}
+        heading={heading ?? 0}
+        colors={colors}
+      />
       <Stack gap="xs" justify="center" role="group" aria-label={t`Way to your car`} style={styles.readout}>
         {way ? (
           <Readout way={way} heading={heading} ink={colors.ink} />

@@ -16,7 +16,12 @@ export function SpotCard({ details: { floor, spot, note } }: { details: ParkingD
   if (!hasSigns && !note) {
     return (
       <RowGroup>
-        <ListRow icon={Pencil} title={t`Add floor, spot or note`} subtitle={t`GPS cannot tell floors apart.`} href="/parking/edit" />
+        <ListRow
+          icon={Pencil}
+          title={t`Add floor, spot or note`}
+          subtitle={t`GPS cannot tell floors apart.`}
+          href="/parking/edit"
+        />
       </RowGroup>
     );
   }
@@ -43,7 +48,12 @@ const Sign = ({ label, value }: { label: string; value: string }): ReactNode => 
     <Text variant="label" color="muted" align="center">
       {label}
     </Text>
-    <Text variant="title" align="center" maxFontSizeMultiplier={1.2} style={value.length <= LONGEST_SIGN && styles.sign}>
+    <Text
+      variant="title"
+      align="center"
+      maxFontSizeMultiplier={1.2}
+      style={value.length <= LONGEST_SIGN && styles.sign}
+    >
       {value}
     </Text>
   </Stack>

@@ -21,7 +21,8 @@ const Layer = ({ children }: { children: ReactNode }): ReactNode => (
 function ticks(count: number, length: number): string {
   return Array.from({ length: count }, (_, index) => {
     const angle = (2 * Math.PI * index) / count;
-    const at = (radius: number): string => `${(radius * Math.sin(angle)).toFixed(2)} ${(radius * Math.cos(angle)).toFixed(2)}`;
+    const at = (radius: number): string =>
+      `${(radius * Math.sin(angle)).toFixed(2)} ${(radius * Math.cos(angle)).toFixed(2)}`;
     return `M${at(RIM + length / 2)}L${at(RIM - length / 2)}`;
   }).join('');
 }
@@ -41,7 +42,14 @@ export const Rose = memo(function Rose({ ink }: DialColors): ReactNode {
       <Path d={ticks(12, 13)} stroke={ink} strokeWidth={2.5} strokeLinecap="round" />
       {letters.map((letter, quarter) => (
         <G key={quarter} transform={`rotate(${quarter * 90}) translate(0 -104) rotate(${quarter * -90})`}>
-          <Text y={5} textAnchor="middle" fontFamily={fontFamily} fontSize={15} fontWeight={quarter === 0 ? '800' : '500'} fill={ink}>
+          <Text
+            y={5}
+            textAnchor="middle"
+            fontFamily={fontFamily}
+            fontSize={15}
+            fontWeight={quarter === 0 ? '800' : '500'}
+            fill={ink}
+          >
             {letter}
           </Text>
         </G>
@@ -57,7 +65,14 @@ export const Needle = memo(function Needle({ ground, ink }: DialColors): ReactNo
       <Path d="M0 -64L42 46L0 24L-42 46z" fill={ink} stroke={ink} strokeWidth={12} strokeLinejoin="round" />
       <G transform={`translate(0 ${-RIM})`}>
         <Circle r={16} fill={ink} stroke={ground} strokeWidth={4} />
-        <Path d="M-4 7V-7h5a4 4 0 0 1 0 9h-5" fill="none" stroke={ground} strokeWidth={3} strokeLinecap="round" strokeLinejoin="round" />
+        <Path
+          d="M-4 7V-7h5a4 4 0 0 1 0 9h-5"
+          fill="none"
+          stroke={ground}
+          strokeWidth={3}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       </G>
     </Layer>
   );

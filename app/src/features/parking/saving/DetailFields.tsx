@@ -15,7 +15,11 @@ export function DetailFields({ form }: { form: Form<ParkingDetails> }): ReactNod
         <TextField label={t`Floor`} {...AS_ON_THE_SIGN} {...form.field('floor')} />
         <TextField label={t`Spot`} {...AS_ON_THE_SIGN} {...form.field('spot')} />
       </Columns>
-      <TextField label={t`Note`} hint={t`A landmark helps, such as the nearest lift or the colour of the zone.`} {...form.field('note')} />
+      <TextField
+        label={t`Note`}
+        hint={t`A landmark helps, such as the nearest lift or the colour of the zone.`}
+        {...form.field('note')}
+      />
     </>
   );
 }

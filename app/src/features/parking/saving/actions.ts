@@ -29,7 +29,8 @@ export async function saveParking(details = NO_DETAILS): Promise<void> {
 }
 
 const isDoubleTap = (first: Drop, second: Drop): boolean =>
-  second.replaced?.id === first.pin.id && Date.parse(second.pin.savedAt) - Date.parse(first.pin.savedAt) < DOUBLE_TAP_MS;
+  second.replaced?.id === first.pin.id &&
+  Date.parse(second.pin.savedAt) - Date.parse(first.pin.savedAt) < DOUBLE_TAP_MS;
 
 function announce({ pin, replaced }: Drop): void {
   const text = positionOf(pin) ? t`Parking saved` : t`Parking saved, with no GPS position so far`;

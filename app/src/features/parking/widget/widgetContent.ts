@@ -6,7 +6,13 @@ import { format, joined } from '../../../ui/format';
 /** The widget is drawn only when something changes, so it names the time of parking and not how long ago that was. */
 export function widgetContentOf(pin: ParkingPin | null): WidgetContent {
   if (!pin) {
-    return { caption: t`Find my car`, headline: t`Save parking`, note: t`Tap to save your spot.`, footer: '', isFigure: false };
+    return {
+      caption: t`Find my car`,
+      headline: t`Save parking`,
+      note: t`Tap to save your spot.`,
+      footer: '',
+      isFigure: false,
+    };
   }
   const place = joined(pin.floor, pin.spot);
   return {
