@@ -27,6 +27,7 @@ export type Profile = z.infer<typeof profile>;
 export const accountErrors = defineErrors({
   wrong_code: [400, 'The code is wrong or has expired.'],
   mail_failed: [503, 'The code could not be sent. Try again shortly.'],
+  account_suspended: [403, 'This account is suspended.'],
   username_taken: [409, 'That username is taken.'],
   unknown_username: [404, 'Nobody has that username.'],
 });

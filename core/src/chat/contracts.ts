@@ -40,10 +40,15 @@ const roomHeader = z.object({
 });
 export type RoomHeader = z.infer<typeof roomHeader>;
 
-const room = roomHeader.extend({ id: z.string(), readSeq: seq });
+const room = roomHeader.extend({ id: z.string(), readSeq: seq, lastSeq: seq });
 export type Room = z.infer<typeof room>;
 
-const conversation = room.extend({ lastMessage: message.nullable(), unread: z.int(), activeAt: instant });
+const conversation = roomHeader.extend({
+  id: z.string(),
+  lastMessage: message.nullable(),
+  unread: z.int(),
+  activeAt: instant,
+});
 export type Conversation = z.infer<typeof conversation>;
 
 const messagePage = z.object({

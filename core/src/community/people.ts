@@ -4,7 +4,10 @@ import { endpoint } from '../api/endpoint.ts';
 import { defineErrors } from '../api/errors.ts';
 import { id, requiredText, TEXT_LIMITS } from '../api/fields.ts';
 
-export const peopleErrors = defineErrors({ yourself: [400, 'That is your own account.'] });
+export const peopleErrors = defineErrors({
+  yourself: [400, 'That is your own account.'],
+  blocked_by_you: [409, 'You have blocked this person.'],
+});
 
 /** What someone is to the viewer. Nobody is told that they were blocked. */
 const relation = z.enum(['self', 'stranger', 'asked_by_me', 'asking_me', 'friend', 'blocked']);

@@ -70,6 +70,12 @@ export async function replaceAvatar({ db, files }: Platform, userId: string, pho
   return after;
 }
 
+/** For a name or a photo that an operator found offensive. */
+export async function resetNameAndAvatar(platform: Platform, userId: string): Promise<void> {
+  await changeProfile(platform.db, userId, { username: suggestUsername() });
+  await replaceAvatar(platform, userId, null);
+}
+
 /** Throws `not_found` for any stored file that is not someone's avatar. */
 export async function assertIsAvatar(db: Database, fileId: string): Promise<void> {
   await db

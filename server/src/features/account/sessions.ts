@@ -1,6 +1,7 @@
 import { jwtVerify, SignJWT } from 'jose';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Profile } from '@garage/core/account/contracts';
+import { accountErrors, type Profile } from '@garage/core/account/contracts';
 import { errors } from '@garage/core/api/errors';
 import type { Language } from '@garage/core/measures/languages';
 import { DAY_MS, instantAfter, type Instant } from '@garage/core/measures/time';
@@ -20,11 +21,14 @@ export async function signIn(
   language: Language,
 ): Promise<{ token: string; profile: Profile; isNew: boolean }> {
   const { profile, isNew } = await findOrCreateProfile(context, email, language);
+  const expiresAt = instantAfter(context.clock.now(), SESSION_LIFETIME_MS);
+  // The lock waits for a suspension that is under way, so that no session outlives one.
   const session = await context.db
     .insertInto('sessions')
-    .values({ userId: profile.id, expiresAt: instantAfter(context.clock.now(), SESSION_LIFETIME_MS) })
+    .columns(['userId', 'expiresAt'])
+    .expression(sql`select id, ${expiresAt} from profiles where id = ${profile.id} and suspended_at is null for share`)
     .returning('id')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => accountErrors.account_suspended());
   const token = await new SignJWT({ sid: session.id })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(profile.id)

@@ -11,6 +11,7 @@ declare module '../../platform/database.ts' {
       language: Language;
       avatarId: string | null;
       createdAt: Instant;
+      suspendedAt: Instant | null;
     };
     signInCodes: { email: string; hash: Buffer; attempts: number; expiresAt: Instant };
     sessions: { id: Generated<string>; userId: string; expiresAt: Instant };

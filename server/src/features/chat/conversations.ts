@@ -14,7 +14,6 @@ export async function conversationsOf(db: Database, kinds: RoomKinds, userId: st
     .leftJoinLateral(newest.as('newest'), (join) => join.onTrue())
     .select((eb) => [
       'roomId as id',
-      'readSeq',
       'newest.id as newestId',
       eb.fn.coalesce('newest.sentAt', 'joinedAt').as('activeAt'),
       sql<number>`(select count(*) from (select from messages where ${IS_UNREAD} limit ${MAX_UNREAD}) as counted)`.as(

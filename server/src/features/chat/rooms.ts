@@ -63,10 +63,10 @@ export async function headersOf(
 
 /** Throws `not_found` unless the viewer is in the room. */
 export async function roomFor(db: Database, kinds: RoomKinds, viewerId: string, roomId: string): Promise<Room> {
-  const { readSeq } = await placeIn(db, roomId, viewerId);
+  const place = await placeIn(db, roomId, viewerId);
   const header = (await headersOf(db, kinds, viewerId, [roomId])).get(roomId);
   if (!header) throw errors.not_found();
-  return { ...header, id: roomId, readSeq };
+  return { ...header, ...place, id: roomId };
 }
 
 /** Throws `not_found` unless the user is in the room. */

@@ -1,3 +1,72 @@
+import { inspect } from 'node:util';
+import { InvalidArgumentError } from 'commander';
 import type { Commands } from '../../platform/commands.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { personNamed } from '../account/profiles.ts';
+import { reinstateAccount, suspendAccount } from '../account/suspension.ts';
+import { listReports, settleReport, type Outcome, type Report } from './moderation.ts';
 
-export const addCommunityCommands: (commands: Commands) => void = () => undefined;
+export function addCommunityCommands({ program, run }: Commands): void {
+  const reports = program.command('reports').description('work the reports of messages, pins and profiles');
+  reports
+    .command('list', { isDefault: true })
+    .description('list the open reports, oldest first')
+    .option('--settled', 'list the settled ones instead', false)
+    .action((options: { settled: boolean }) =>
+      run(async (platform) => {
+        const found = await listReports(platform, options);
+        console.log(found.map((report) => describe(platform, report)).join('\n\n') || 'There are no such reports.');
+      }),
+    );
+
+  const settle = (outcome: Outcome) => (number: number) =>
+    run(async (platform) =>
+      console.log(`Reports settled as ${outcome}: ${await settleReport(platform, number, outcome)}`),
+    );
+  reports
+    .command('dismiss')
+    .description('close a report and change nothing')
+    .argument('<number>', "the report's number", reportNumber)
+    .action(settle('dismissed'));
+  reports
+    .command('remove')
+    .description("remove the reported message or pin, or reset the reported profile's name and photo")
+    .argument('<number>', "the report's number", reportNumber)
+    .action(settle('removed'));
+
+  const changeAccount = (change: typeof suspendAccount, result: string) => (typed: string) =>
+    run(async (platform) => {
+      const { id, username } = await personNamed(platform.db, typed.replace(/^@/, ''));
+      await change(platform, id);
+      console.log(`@${username} ${result}`);
+    });
+  program
+    .command('suspend <username>')
+    .description('end all sessions of an account and keep it from signing in')
+    .action(changeAccount(suspendAccount, 'is suspended.'));
+  program
+    .command('reinstate <username>')
+    .description('let a suspended account sign in again')
+    .action(changeAccount(reinstateAccount, 'can sign in again.'));
+}
+
+function reportNumber(typed: string): number {
+  if (!/^\d{1,9}$/.test(typed)) throw new InvalidArgumentError('Give the number that `reports list` shows.');
+  return Number(typed);
+}
+
+// Users' text must neither drive the operator's terminal nor pass for a line of ours.
+const quoted = (text: string): string => inspect(text, { breakLength: Infinity });
+
+function describe({ files }: Platform, report: Report): string {
+  const { number, kind, author, reporter, reason, createdAt, excerpt, note, avatarId, outcome } = report;
+  return [
+    `Report ${number}: ${kind} of @${author}, for ${reason}, from @${reporter} at ${createdAt}`,
+    `  Content: ${excerpt ? quoted(excerpt) : 'a location'}`,
+    kind === 'profile' && avatarId && `  Photo: ${files.pathOf(avatarId)}`,
+    note && `  Note: ${quoted(note)}`,
+    outcome && `  Outcome: ${outcome}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
