@@ -7,6 +7,7 @@ export const fuelGrade = z.enum(FUEL_GRADES);
 export type FuelGrade = z.infer<typeof fuelGrade>;
 
 export const pricedStation = nearbyProvider.extend({
+  grade: fuelGrade,
   /** Tetri for a litre, or for a cubic metre of CNG. */
   priceMinor: z.int(),
   updatedAt: instant,

@@ -1,7 +1,12 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { errors } from '@garage/core/api/errors';
 import type { Position } from '@garage/core/measures/geo';
-import type { NearbyProvider, ProviderKind, ProviderSummary } from '@garage/core/providers/listing';
+import {
+  PROVIDER_KINDS,
+  type NearbyProvider,
+  type ProviderKind,
+  type ProviderSummary,
+} from '@garage/core/providers/listing';
 import { searchText } from '@garage/core/providers/searchText';
 import type { Database, Tables } from '../../platform/database.ts';
 import { metresFrom, nearestTo } from '../../platform/nearby.ts';
@@ -48,10 +53,12 @@ export async function searchProviders(
   from: Position,
   typed: string,
   limit: number,
+  kinds: readonly ProviderKind[] = PROVIDER_KINDS,
 ): Promise<NearbyProvider[]> {
   const words = searchText(typed);
   if (words === '') return [];
   return selectNearest(db, from)
+    .where('kind', 'in', kinds)
     .where((eb) => eb.and(words.split(' ').map((word) => eb('search', 'like', `%${word}%`))))
     .limit(limit)
     .execute();

@@ -1,0 +1,88 @@
+import { errors } from '@garage/core/api/errors';
+import { providerErrors } from '@garage/core/providers/contracts';
+import {
+  MAX_CATALOG_ITEMS,
+  type CatalogItem,
+  type ListingFields,
+  type ProviderPage,
+  type ProviderSummary,
+} from '@garage/core/providers/listing';
+import { searchText } from '@garage/core/providers/searchText';
+import type { Database, Transaction } from '../../platform/database.ts';
+import { assertMember, membersOf } from './members.ts';
+import { selectSummaries } from './queries.ts';
+
+type Described = Pick<ProviderSummary, 'name' | 'nameKa' | 'address' | 'hours'>;
+
+/** The columns that are not stored as they are given. */
+export const derivedColumns = (
+  { name, nameKa, address, hours }: Described,
+  otherNames: string[] = [],
+): { hours: string | null; search: string } => ({
+  hours: hours && JSON.stringify(hours),
+  search: [...new Set(searchText([name, nameKa, ...otherNames, address].join(' ')).split(' '))].join(' '),
+});
+
+/** Makes changes to a listing's catalog and diary take turns, until the transaction ends. */
+export async function lockListing(trx: Transaction, providerId: string): Promise<void> {
+  await trx.selectFrom('providers').select('id').where('id', '=', providerId).forNoKeyUpdate().execute();
+}
+
+const catalogOf = (db: Database, providerId: string): Promise<CatalogItem[]> =>
+  db
+    .selectFrom('catalogItems')
+    .select(['id', 'name', 'priceFromMinor', 'currency', 'durationMin'])
+    .where('providerId', '=', providerId)
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+
+export async function pageOf(db: Database, userId: string, providerId: string): Promise<ProviderPage> {
+  const provider = await selectSummaries(db)
+    .select(['bays', 'slotStepMin'])
+    .where('id', '=', providerId)
+    .executeTakeFirstOrThrow(() => errors.not_found());
+  const members = await membersOf(db, providerId);
+  const catalog = await catalogOf(db, providerId);
+  return { ...provider, catalog, isClaimed: members.length > 0, isMine: members.includes(userId) };
+}
+
+export const listingsRunBy = (db: Database, userId: string): Promise<ProviderSummary[]> =>
+  selectSummaries(db)
+    .where('id', 'in', db.selectFrom('providerMembers').select('providerId').where('userId', '=', userId))
+    .orderBy('name')
+    .execute();
+
+export async function editListing(
+  db: Database,
+  userId: string,
+  providerId: string,
+  fields: ListingFields,
+): Promise<void> {
+  await assertMember(db, userId, providerId);
+  await db
+    .updateTable('providers')
+    .set({ ...fields, ...derivedColumns(fields) })
+    .where('id', '=', providerId)
+    .execute();
+}
+
+export const putInCatalog = (db: Database, userId: string, providerId: string, item: CatalogItem): Promise<void> =>
+  db.transaction().execute(async (trx) => {
+    await assertMember(trx, userId, providerId);
+    await lockListing(trx, providerId);
+    await trx
+      .insertInto('catalogItems')
+      .values({ ...item, providerId })
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet(item).where('catalogItems.providerId', '=', providerId),
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow(() => errors.not_found());
+    if ((await catalogOf(trx, providerId)).length > MAX_CATALOG_ITEMS) throw providerErrors.catalog_full();
+  });
+
+export async function takeFromCatalog(db: Database, userId: string, providerId: string, itemId: string): Promise<void> {
+  await assertMember(db, userId, providerId);
+  await db.deleteFrom('catalogItems').where('id', '=', itemId).where('providerId', '=', providerId).execute();
+}
