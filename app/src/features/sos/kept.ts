@@ -1,0 +1,38 @@
+import { listRescuers } from '@garage/core/map/rescuers';
+import type { Position } from '@garage/core/measures/geo';
+import { HOUR_MS } from '@garage/core/measures/time';
+import type { ProviderSummary } from '@garage/core/providers/listing';
+import { api } from '../../platform/api';
+import { TBILISI, useLastArea } from '../../platform/map/areas';
+import { remembered } from '../../platform/remembered';
+
+// What SOS needs on the device, since it opens offline and outside the signed-in garage.
+
+const FRESH_FOR_MS = 12 * HOUR_MS;
+
+export const useKeptCars = remembered<{ cars: { id: string; name: string; plate: string }[] }>('account', 'sosCars', {
+  cars: [],
+});
+
+export const useKeptRescuers = remembered<{ rescuers: ProviderSummary[]; fetchedAt: number }>('device', 'rescuers', {
+  rescuers: [],
+  fetchedAt: 0,
+});
+
+/** Where to look for help: the position to about a kilometre, or else the best guess. */
+export function searchArea(position: Position | null): Position {
+  const { lat, lng } = position ?? useLastArea.getState().area?.center ?? TBILISI;
+  return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
+}
+
+export async function fetchRescuers(area: Position): Promise<ProviderSummary[]> {
+  const rescuers = await api.call(listRescuers, { query: area });
+  useKeptRescuers.setState({ rescuers, fetchedAt: Date.now() });
+  return rescuers;
+}
+
+/** A failure leaves the old list, and the next occasion tries again. */
+export function refreshStaleRescuers(): void {
+  if (Date.now() - useKeptRescuers.getState().fetchedAt > FRESH_FOR_MS)
+    fetchRescuers(searchArea(null)).catch(() => undefined);
+}
