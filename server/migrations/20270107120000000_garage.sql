@@ -161,10 +161,11 @@ create table vehicle_files (
 );
 create index on vehicle_files (vehicle_id);
 
--- What an owner took back, which a vehicle's history has to own up to: a deleted record or a lowered reading.
+-- What an owner took back, which a vehicle's history has to own up to: a deleted record or a replaced reading.
 create table retractions (
   vehicle_id uuid not null references vehicles on delete cascade,
   table_name text not null,
+  record_id uuid not null,
   kind text not null,
   date date,
   odometer_km integer,
@@ -172,3 +173,4 @@ create table retractions (
   retracted_at timestamptz not null
 );
 create index on retractions (vehicle_id);
+create index on retractions (record_id);

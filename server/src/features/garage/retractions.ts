@@ -1,13 +1,22 @@
 import { inChunksOf } from '@garage/core/api/chunks';
 import { vehicleIdOf, type AnyRow, type Table } from '@garage/core/garage/tables';
 import type { Day } from '@garage/core/measures/days';
+import type { Instant } from '@garage/core/measures/time';
+import type { Transaction } from '../../platform/database.ts';
 import type { Commit } from './commits.ts';
+import { anyOf } from './reads.ts';
 import type { Retraction } from './tables.ts';
+
+declare module './tables.ts' {
+  interface Retraction {
+    recordId: string;
+  }
+}
 
 const readingOf = (row: AnyRow): number | null => (row.odometerKm ?? row.typedOdometerKm ?? null) as number | null;
 
-export const lowersReading = (before: AnyRow, after: AnyRow): boolean =>
-  (readingOf(after) ?? -1) < (readingOf(before) ?? -1);
+/** Any change counts: a reading that was raised a little and then deleted would otherwise never have stood. */
+export const lowersReading = (before: AnyRow, after: AnyRow): boolean => readingOf(after) !== readingOf(before);
 
 /** Remembers what the rows said, so that a vehicle's history cannot be tidied without trace. */
 export async function noteRetractions(
@@ -16,14 +25,28 @@ export async function noteRetractions(
   kind: Retraction['kind'],
   rows: AnyRow[],
 ): Promise<void> {
+  const changedAt = await lastChangesOfReading(trx, table, rows);
   const retractions = rows.map((row): Retraction => ({
     vehicleId: vehicleIdOf(table, row),
     tableName: table,
+    recordId: row.id,
     kind,
     date: (row.date ?? row.typedOdometerOn ?? row.installedOn ?? null) as Day | null,
     odometerKm: readingOf(row),
-    stoodSince: String(row.receivedAt),
+    // Not the row's `editedAt`, which an edit to its notes would move.
+    stoodSince: changedAt.get(row.id) ?? String(row.receivedAt),
     retractedAt: at,
   }));
   for (const chunk of inChunksOf(1000, retractions)) await trx.insertInto('retractions').values(chunk).execute();
+}
+
+async function lastChangesOfReading(trx: Transaction, table: Table, rows: AnyRow[]): Promise<Map<string, Instant>> {
+  const changes = await trx
+    .selectFrom('retractions')
+    .select(({ fn }) => ['recordId', fn.max('retractedAt').as('at')])
+    .where('recordId', '=', anyOf(rows.map(({ id }) => id)))
+    .where('tableName', '=', table)
+    .groupBy('recordId')
+    .execute();
+  return new Map(changes.map(({ recordId, at }) => [recordId, at]));
 }
