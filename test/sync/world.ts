@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { hasCode } from '@garage/core/api/errors';
 import { vehicleIdOf } from '@garage/core/garage/tables';
+import { acceptTransfer, cancelTransfer, offerTransfer } from '@garage/core/transfer/contracts';
 import { deleteRecord, saveRecords } from '../../app/src/store/garage/edits.ts';
 import { seededRandom } from '../../dev/random.ts';
 import { newRecord } from '../../dev/records.ts';
 import { beginCommits } from '../../server/src/features/garage/commits.ts';
 import { vehiclesOf } from '../../server/src/features/garage/reads.ts';
-import { insertRows, moveVehicle } from '../../server/src/features/garage/writes.ts';
+import { insertRows } from '../../server/src/features/garage/writes.ts';
 import { backUp } from './backups.ts';
 import { startDevice } from './device.ts';
 
@@ -80,6 +82,23 @@ export async function createWorld(server, seed) {
   const addChild = (device, vehicleId, id) =>
     write(device, newRecord(pick(['costs', 'parts']), { vehicleId }, id), true);
 
+  async function transfer([seller, buyer]) {
+    const vehicle = pick(await vehiclesOf(server.db, seller.id));
+    if (!vehicle) return;
+    const params = { transferId: randomUUID() };
+    // Meanwhile the vehicle may be deleted, or offered and moved by another of these.
+    const unlessOvertaken = (call) =>
+      call.catch(
+        (error) => hasCode(error, 'not_found', 'transfer_pending', 'transfer_closed') || Promise.reject(error),
+      );
+    const body = { id: params.transferId, vehicleId: vehicle.id, username: buyer.username };
+    await unlessOvertaken(seller.call(offerTransfer, { body }));
+    await Promise.all([
+      unlessOvertaken(buyer.call(acceptTransfer, { params })),
+      random() < 0.2 && unlessOvertaken(seller.call(cancelTransfer, { params })),
+    ]);
+  }
+
   function slowCommit([first, second], work) {
     inBackground(Symbol(), () =>
       server.db.transaction().execute(async (trx) => {
@@ -118,7 +137,7 @@ export async function createWorld(server, seed) {
         await addChild(device, vehicle.id);
       },
     ],
-    transfer: [3, () => slowCommit(eitherWayRound(), ([from, to], vehicleId) => moveVehicle(from, to, vehicleId))],
+    transfer: [3, () => inBackground(Symbol(), () => transfer(eitherWayRound()))],
     slowImport: [
       3,
       () =>

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { createApiClient } from '@garage/core/api/client';
+import * as contracts from '@garage/core/dossier/contracts';
+import { uploadFile } from '@garage/core/garage/contracts';
+import { DAY_MS } from '@garage/core/measures/time';
+import { addVehicle, newRecord, pushAll } from '../../../../dev/records.ts';
+import { photo } from '../../../../test/support/files.ts';
+import { sell } from '../../../../test/support/handovers.ts';
+import { outcomeOf, serverForTests } from '../../../../test/support/jestServer.ts';
+
+const server = serverForTests();
+const visitor = () => createApiClient({ baseUrl: server.url, token: null, fetch });
+const read = (link) => visitor().call(contracts.getPublicDossier, link);
+
+async function carWith(children = {}, fields = {}) {
+  const owner = await server.signUp();
+  const params = { vehicleId: await addVehicle(owner, fields, children) };
+  async function publish(body = {}, user = owner) {
+    const { url } = await user.call(contracts.publishDossier, { params, body });
+    return { params: { token: url.replace(`${server.url}/d/`, '') } };
+  }
+  return { owner, params, publish };
+}
+
+describe('the public link', () => {
+  test('names no person or document, and shows notes and costs only by choice', async () => {
+    const fileId = randomUUID();
+    const { owner, params, publish } = await carWith({
+      serviceRecords: [{ title: 'Timing belt', notes: 'A private note', costMinor: 765_432 }],
+      costs: [{ title: 'Speeding fine' }],
+      documents: [{ title: 'My licence', fileId }],
+    });
+    const link = await publish();
+    const never = [owner.email, owner.username, owner.id, params.vehicleId, fileId, 'My licence'];
+    async function shown() {
+      const text = JSON.stringify(await read(link));
+      return ['Timing belt', 'private note', '765432', 'Speeding fine', ...never].filter((part) => text.includes(part));
+    }
+
+    expect(link.params.token).toMatch(/^[0-9a-f]{32}$/);
+    expect(await shown()).toEqual(['Timing belt']);
+    await publish({ showsNotes: true });
+    expect(await shown()).toEqual(['Timing belt', 'private note']);
+    await publish({ showsCosts: true });
+    expect(await shown()).toEqual(['Timing belt', '765432', 'Speeding fine']);
+  });
+
+  test('ends for good when it is revoked, and when the vehicle is handed over', async () => {
+    const { owner, params, publish } = await carWith({ serviceRecords: [{ date: '2020-01-01' }] });
+    const first = await publish();
+    await owner.call(contracts.unpublishDossier, { params });
+    const second = await publish();
+    expect([await outcomeOf(read(first)), await outcomeOf(read(second))]).toEqual(['not_found', 'ok']);
+
+    const buyer = await server.signUp();
+    await sell(owner, buyer, params.vehicleId);
+    expect(await outcomeOf(read(second))).toBe('not_found');
+    expect((await read(await publish({}, buyer))).entries).toMatchObject([
+      { kind: 'transfer' },
+      { kind: 'added' },
+      { kind: 'service', source: 'previous_owner' },
+    ]);
+  });
+
+  test("shows the vehicle's own photo, and never a file of another vehicle", async () => {
+    const photoId = randomUUID();
+    const [own, other] = [await carWith({}, { photoId }), await carWith({}, { photoId })];
+    await own.owner.call(uploadFile, { params: { ...own.params, fileId: photoId } }, { upload: await photo() });
+    const fetchPhoto = async (car) => outcomeOf(visitor().download(contracts.downloadPublicPhoto, await car.publish()));
+    expect([await fetchPhoto(own), await fetchPhoto(other)]).toEqual(['ok', 'not_found']);
+  });
+});
+
+// A number is so many days passing; an object is an edit.
+test.each([
+  ['corrected within a week', [6, { odometerKm: 120_000 }], [], 0],
+  ['lowered after a week', [7, { odometerKm: 120_000 }], [200_000], 0],
+  ['cleared after a week', [7, { odometerKm: null }], [200_000], 0],
+  ['deleted at once', ['delete'], [], 1],
+  ['deleted just after an edit to its notes', [7, { notes: 'New' }, 'delete'], [200_000], 1],
+  ['deleted just after being raised a little', [7, { odometerKm: 200_001 }, 'delete'], [200_000], 1],
+  ['mistyped in a late edit and put right', [7, { odometerKm: 2_000_000 }, 1, { odometerKm: 200_000 }], [], 0],
+])('a buyer is told the truth about a reading of 200,000 km that was %s', async (_, steps, marked, removed) => {
+  const { owner, params, publish } = await carWith({ fuelLogs: [{ date: '2025-01-01', odometerKm: 100_000 }] });
+  const service = newRecord('serviceRecords', { ...params, odometerKm: 200_000 });
+  await pushAll(owner, [service]);
+  for (const step of steps) {
+    if (typeof step === 'number') server.clock.advance(step * DAY_MS);
+    else
+      await pushAll(owner, [
+        { ...service, ...(step === 'delete' ? { action: step } : { action: 'update', fields: step }) },
+      ]);
+  }
+
+  const { odometer, counts } = await read(await publish());
+  expect(odometer.withdrawn.map(({ km }) => km)).toEqual(marked);
+  expect(counts.removed).toBe(removed);
+});

@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import { attestedDay, DAYS_TO_CORRECT_READING } from '@garage/core/dossier/provenance';
+import type { VehiclePast } from '@garage/core/dossier/schemas';
+import { compareDays } from '@garage/core/measures/days';
+import type { Database } from '../../platform/database.ts';
+
+/** The caller has checked who may see the vehicle. */
+export async function pastOf(db: Database, vehicleId: string): Promise<VehiclePast> {
+  const changes = await db
+    .selectFrom('ownerChanges')
+    .select('changedAt')
+    .where('vehicleId', '=', vehicleId)
+    .orderBy('changedAt')
+    .execute();
+
+  const retractions = db.selectFrom('retractions').where('vehicleId', '=', vehicleId);
+  const removed = await retractions
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('kind', '=', 'deleted')
+    .where('tableName', 'in', ['serviceRecords', 'parts', 'modifications', 'costs'])
+    // A part with no day was never fitted, so it never stood in the timeline.
+    .where('date', 'is not', null)
+    .executeTakeFirstOrThrow();
+  const withdrawn = await retractions
+    .select((eb) => ['date', 'stoodSince', 'retractedAt', eb.ref('odometerKm').$notNull().as('km')])
+    .where('odometerKm', 'is not', null)
+    .where(sql<boolean>`retracted_at - stood_since >= make_interval(days => ${DAYS_TO_CORRECT_READING})`)
+    .execute();
+
+  return {
+    ownerChanges: changes.map(({ changedAt }) => changedAt),
+    removedEntries: removed.count,
+    withdrawnReadings: withdrawn
+      .map(({ date, km, stoodSince, retractedAt }) => ({
+        date: date ?? attestedDay(stoodSince),
+        km,
+        withdrawnOn: attestedDay(retractedAt),
+      }))
+      .sort((a, b) => compareDays(a.date, b.date)),
+  };
+}

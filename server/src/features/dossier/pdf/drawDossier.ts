@@ -1,0 +1,68 @@
+import { compileDossier } from '@garage/core/dossier/dossier';
+import type { Disclosure, VehiclePast } from '@garage/core/dossier/schemas';
+import { vehicleName, type VehicleRecords } from '@garage/core/garage/tables';
+import type { Day } from '@garage/core/measures/days';
+import type { Language } from '@garage/core/measures/languages';
+import { drawChart } from './chart.ts';
+import { joined } from './facts.ts';
+import { drawFindings } from './findings.ts';
+import { COLUMN_WIDTH, finishPdf, heading, INK, PAGE, rule, startPdf, write, type Pdf } from './paper.ts';
+import { drawSummary } from './summary.ts';
+import { drawTimeline } from './timeline.ts';
+import { wordingFor, type Wording } from './wording.ts';
+
+interface DossierJob {
+  records: VehicleRecords;
+  past: VehiclePast;
+  shown: Disclosure;
+  photoPath: string | undefined;
+  language: Language;
+  today: Day;
+}
+
+export default function drawDossier({
+  records,
+  past,
+  shown,
+  photoPath,
+  language,
+  today,
+}: DossierJob): Promise<Uint8Array> {
+  const dossier = compileDossier(records, past, shown);
+  const { vehicle } = dossier;
+  const wording = wordingFor(language, vehicle.distanceUnit);
+  const { i18n } = wording;
+  const pdf = startPdf(joined(vehicleName(vehicle), i18n._('History dossier')), language);
+
+  let y = drawSummary(pdf, dossier, photoPath, wording);
+  y = drawFindings(pdf, dossier, y, wording);
+  y = drawChart(pdf, dossier, y, wording);
+  y = drawTimeline(pdf, dossier.entries, y, wording);
+  drawSmallPrint(pdf, shown, y, wording);
+  drawFooters(pdf, joined(vehicleName(vehicle), vehicle.vin || vehicle.chassisNumber || vehicle.plate), today, wording);
+  return finishPdf(pdf);
+}
+
+function drawSmallPrint(pdf: Pdf, { showsNotes, showsCosts }: Disclosure, y: number, { i18n }: Wording): void {
+  const sentences = [
+    i18n._(
+      'Owners write these records. Garage Roadside adds the day on which it received each one, where it came from and whether it was edited, and no owner can change that. It has not inspected the vehicle.',
+    ),
+    !showsNotes && i18n._('Notes are left out of this copy.'),
+    !showsCosts && i18n._('Costs are left out of this copy.'),
+  ];
+  const top = heading(pdf, i18n._('How to read this'), y, 50);
+  write(pdf, sentences.filter(Boolean).join(' '), PAGE.left, top, { size: 9, color: INK.muted, width: COLUMN_WIDTH });
+}
+
+function drawFooters(pdf: Pdf, vehicle: string, today: Day, { i18n, day }: Wording): void {
+  const { count } = pdf.bufferedPageRange();
+  const lettering = { size: 8, color: INK.muted, width: COLUMN_WIDTH / 2, lines: 1 };
+  for (let page = 1; page <= count; page++) {
+    const place = joined(day(today), i18n._('Page {page} of {count}', { page, count }));
+    pdf.switchToPage(page - 1);
+    rule(pdf, PAGE.bottom + 16);
+    write(pdf, vehicle, PAGE.left, PAGE.bottom + 24, lettering);
+    write(pdf, place, PAGE.width / 2, PAGE.bottom + 24, { ...lettering, align: 'right' });
+  }
+}
