@@ -1,0 +1,1 @@
+export { SharedDossierScreen as default } from '../../../../features/dossier/SharedDossierScreen';

@@ -1,0 +1,1 @@
+export { SharedVehicleScreen as default } from '../../../../features/sharing/SharedVehicleScreen';

@@ -1,0 +1,1 @@
+export { OwnDossierScreen as default } from '../../../../../features/dossier/OwnDossierScreen';

@@ -1,0 +1,1 @@
+export { PublicLinkScreen as default } from '../../../../../features/dossier/link/PublicLinkScreen';

@@ -1,0 +1,1 @@
+export { PublicDossierScreen as default } from '../../features/dossier/PublicDossierScreen';
