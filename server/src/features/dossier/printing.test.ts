@@ -70,3 +70,8 @@ test('resale notes that are too long for the sheet follow it whole', async () =>
   await publish();
   expect((await print(downloadSaleSheet)).flatMap(wordsOn)).toEqual(WORDS);
 });
+
+test('a note with no space in it is printed whole', async () => {
+  const { print } = await carWith({ serviceRecords: [{ notes: 'ж'.repeat(10_000) }] });
+  expect((await print(downloadDossier)).join('').match(/ж/g)).toHaveLength(10_000);
+});

@@ -37,13 +37,13 @@ export default function drawDossier({
   let y = drawSummary(pdf, dossier, photoPath, wording);
   y = drawFindings(pdf, dossier, y, wording);
   y = drawChart(pdf, dossier, y, wording);
-  y = drawTimeline(pdf, dossier.entries, y, wording);
-  drawSmallPrint(pdf, shown, y, wording);
+  y = introduceTimeline(pdf, shown, y, wording);
+  drawTimeline(pdf, dossier.entries, y, wording);
   drawFooters(pdf, joined(vehicleName(vehicle), vehicle.vin || vehicle.chassisNumber || vehicle.plate), today, wording);
   return finishPdf(pdf);
 }
 
-function drawSmallPrint(pdf: Pdf, { showsNotes, showsCosts }: Disclosure, y: number, { i18n }: Wording): void {
+function introduceTimeline(pdf: Pdf, { showsNotes, showsCosts }: Disclosure, y: number, { i18n }: Wording): number {
   const sentences = [
     i18n._(
       'Owners write these records. Garage Roadside adds the day on which it received each one, where it came from and whether it was edited, and no owner can change that. It has not inspected the vehicle.',
@@ -51,8 +51,9 @@ function drawSmallPrint(pdf: Pdf, { showsNotes, showsCosts }: Disclosure, y: num
     !showsNotes && i18n._('Notes are left out of this copy.'),
     !showsCosts && i18n._('Costs are left out of this copy.'),
   ];
-  const top = heading(pdf, i18n._('How to read this'), y, 50);
-  write(pdf, sentences.filter(Boolean).join(' '), PAGE.left, top, { size: 9, color: INK.muted, width: COLUMN_WIDTH });
+  const top = heading(pdf, i18n._('Timeline'), y, 80);
+  const smallPrint = { size: 8.5, color: INK.muted, width: COLUMN_WIDTH };
+  return write(pdf, sentences.filter(Boolean).join(' '), PAGE.left, top, smallPrint) + 8;
 }
 
 function drawFooters(pdf: Pdf, vehicle: string, today: Day, { i18n, day }: Wording): void {
@@ -62,7 +63,7 @@ function drawFooters(pdf: Pdf, vehicle: string, today: Day, { i18n, day }: Wordi
     const place = joined(day(today), i18n._('Page {page} of {count}', { page, count }));
     pdf.switchToPage(page - 1);
     rule(pdf, PAGE.bottom + 16);
-    write(pdf, vehicle, PAGE.left, PAGE.bottom + 24, lettering);
+    write(pdf, vehicle, PAGE.left, PAGE.bottom + 24, { ...lettering, width: COLUMN_WIDTH * 0.68 });
     write(pdf, place, PAGE.width / 2, PAGE.bottom + 24, { ...lettering, align: 'right' });
   }
 }

@@ -8,6 +8,7 @@ import { CONDITION_LABELS, FUEL_TYPE_LABELS } from './labels.ts';
 import { COLUMN_WIDTH, finishPdf, fitted, heightOf, INK, PAGE, startPdf, write, type Pdf } from './paper.ts';
 import { drawPicture } from './picture.ts';
 import { drawQrCode } from './qrCode.ts';
+import { drawRecentService } from './recentService.ts';
 import { wordingFor, type Wording } from './wording.ts';
 
 interface SaleSheetJob {
@@ -54,9 +55,11 @@ export default function drawSaleSheet({ records, past, url, photoPath, language 
   drawInvitation(pdf, dossier, url, wording);
 
   const notes = resale?.notes ?? '';
-  const lettering = fitted(pdf, notes, NOTES, PHONE_TOP - notesTop - 8);
-  if (lettering.size >= SMALLEST_NOTES) write(pdf, notes, PAGE.left, notesTop, lettering);
-  else write(pdf.addPage(), notes, PAGE.left, PAGE.top, { ...NOTES, size: 12 });
+  const room = PHONE_TOP - notesTop - 8;
+  const notesFit = heightOf(pdf, notes, { ...NOTES, size: SMALLEST_NOTES }) <= room;
+  const notesEnd = notesFit ? write(pdf, notes, PAGE.left, notesTop, fitted(pdf, notes, NOTES, room)) : notesTop;
+  drawRecentService(pdf, dossier.entries, { top: notesEnd + 10, bottom: PHONE_TOP - 10 }, wording);
+  if (!notesFit) write(pdf.addPage(), notes, PAGE.left, PAGE.top, { ...NOTES, size: 12 });
   return finishPdf(pdf);
 }
 

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 import type { Language } from '@garage/core/measures/languages';
+import { printable } from './printable.ts';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -45,17 +46,6 @@ export function finishPdf(pdf: Pdf): Promise<Uint8Array> {
   pdf.end();
   return buffer(pdf);
 }
-
-const OLD_CAPITAL_TO_LETTER = 0x30;
-
-/** Replaces what the font lacks and users may type: both kinds of Georgian capitals, tabs and unusual spaces. */
-const printable = (text: string): string =>
-  text
-    .normalize()
-    .replace(/[\u1C90-\u1CBF]/g, (capital) => capital.toLowerCase())
-    .replace(/[\u10A0-\u10C5]/g, (capital) => String.fromCharCode(capital.charCodeAt(0) + OLD_CAPITAL_TO_LETTER))
-    .replace(/\r\n?/g, '\n')
-    .replace(/[^\S\n\u00A0]/g, ' ');
 
 export interface Lettering extends Pick<PDFKit.Mixins.TextOptions, 'align' | 'link'> {
   size: number;

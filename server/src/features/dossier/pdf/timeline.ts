@@ -1,7 +1,7 @@
 import type { DossierEntry } from '@garage/core/dossier/schemas';
 import { joined } from './facts.ts';
 import { ENTRY_LABELS, SOURCE_LABELS } from './labels.ts';
-import { COLUMN_WIDTH, heading, heightOf, INK, PAGE, roomFor, rule, write, type Pdf } from './paper.ts';
+import { COLUMN_WIDTH, heightOf, INK, PAGE, roomFor, rule, write, type Pdf } from './paper.ts';
 import type { Wording } from './wording.ts';
 
 const SIDE_WIDTH = 86;
@@ -15,12 +15,10 @@ const BODY = { size: 9, width: COLUMN_WIDTH - SIDE_WIDTH };
 const PROVENANCE = { ...BODY, size: 8, color: INK.muted };
 const CONFIRMED = { ...PROVENANCE, color: INK.success, bold: true };
 
-/** Every entry in full, over as many pages as that takes. Returns where the last one ends. */
-export function drawTimeline(pdf: Pdf, entries: DossierEntry[], top: number, wording: Wording): number {
-  const { i18n } = wording;
-  let y = heading(pdf, i18n._('Timeline'), top, 90);
+/** Every entry in full, over as many pages as that takes. */
+export function drawTimeline(pdf: Pdf, entries: DossierEntry[], top: number, wording: Wording): void {
+  let y = top;
   for (const entry of entries) y = drawEntry(pdf, entry, y, wording);
-  return y;
 }
 
 function drawEntry(pdf: Pdf, entry: DossierEntry, from: number, { i18n, day, money, odometer }: Wording): number {
