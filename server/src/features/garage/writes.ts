@@ -15,7 +15,7 @@ import { lowersReading, noteRetractions } from './retractions.ts';
 import { synced } from './tables.ts';
 import { moveFiles, releaseFiles } from './vehicleFiles.ts';
 
-const ROWS_PER_INSERT = 250;
+const ROWS_PER_INSERT = 1000;
 
 /**
  * Inserts valid rows whose vehicles are the owner's, and returns the ids that went in. An id that
@@ -24,13 +24,18 @@ const ROWS_PER_INSERT = 250;
 export async function insertRows(commit: Commit, table: Table, rows: AnyRow[], origin: Origin): Promise<Set<string>> {
   const { trx, ownerId, counter, at } = commit;
   const inserted = new Set<string>();
+  const fields = ['id', ...fieldNames(table)];
+  const columns = sql.join(fields.map((field) => sql.ref(field)));
+  const keys = fields.map((field) => [field, field.replace(/[A-Z]/g, '_$&').toLowerCase()] as const);
   for (const chunk of inChunksOf(ROWS_PER_INSERT, rows)) {
-    const ids = await synced(trx)
-      .insertInto(table)
-      .values(chunk.map((row) => ({ ...fieldsOf(table, row), id: row.id, ownerId, counter, origin, receivedAt: at })))
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .execute();
+    // The rows go as one JSON value: building a query with a parameter for each field costs more than running it.
+    const json = JSON.stringify(chunk.map((row) => Object.fromEntries(keys.map(([field, key]) => [key, row[field]]))));
+    const { rows: ids } = await sql<{ id: string }>`
+      insert into ${sql.table(table)} (${columns}, owner_id, counter, origin, received_at)
+      select ${columns}, ${ownerId}, ${counter}, ${origin}, ${at}
+      from json_populate_recordset(null::${sql.table(table)}, ${json})
+      on conflict do nothing returning id
+    `.execute(trx);
     for (const { id } of ids) inserted.add(id);
   }
   if (inserted.size === 0) return inserted;
