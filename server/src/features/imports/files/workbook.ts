@@ -1,0 +1,39 @@
+import readWorkbookFile from 'read-excel-file/node';
+import { importErrors } from '@garage/core/imports/contracts';
+import { lineOf, type Sheet } from './sheet.ts';
+import type { Zip } from './zip.ts';
+
+// The reader makes room for every cell up to the furthest one, however few of them are filled.
+const MOST_CELLS = 5_000_000;
+
+export async function readWorkbook(path: string, zip: Zip): Promise<Sheet[]> {
+  // Reading each part here also proves its stated size, which the workbook's reader takes on trust.
+  let cells = 0;
+  for (const name of zip.sizes.keys()) cells += areaOf((await zip.read(name)).toString('latin1'));
+  if (cells > MOST_CELLS) throw importErrors.too_many_rows();
+
+  const sheets = await readWorkbookFile(path).catch(() => Promise.reject(importErrors.broken_archive()));
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    lines: data.flatMap((values, index) => lineOf(index + 1, values.map(asText)) ?? []),
+  }));
+}
+
+function areaOf(xml: string): number {
+  let [columns, rows] = [1, 0];
+  for (const [, letters = '', digits] of xml.matchAll(/\sr=["']([A-Z]{0,7})(\d+)["']/g)) {
+    columns = Math.max(
+      columns,
+      [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0),
+    );
+    rows = Math.max(rows, Number(digits));
+  }
+  return columns * rows;
+}
+
+function asText(value: unknown): string {
+  if (value instanceof Date) return Number.isNaN(value.getTime()) ? '#DATE!' : value.toISOString().slice(0, 10);
+  // A fourth decimal keeps a true number, such as 123.456, from looking like thousands.
+  if (typeof value === 'number') return String(Number(value.toPrecision(15))).replace(/\.\d{3}$/, '$&0');
+  return typeof value === 'string' || typeof value === 'boolean' ? String(value) : '';
+}
