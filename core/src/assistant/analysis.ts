@@ -20,13 +20,15 @@ export type DamagedArea = z.infer<typeof damagedArea>;
 
 export const suggestedWork = z.object({ kind: z.enum(['part', 'service']), name: phrase });
 
-/** What a model answers. */
-export const analysis = z.object({
+const analysis = z.object({
   causes: z.array(cause).max(12),
   suggestions: z.array(suggestedWork).max(12),
   damage: z.array(damagedArea).max(20).optional(),
 });
 export type Analysis = z.infer<typeof analysis>;
+
+/** What a model answers in each mode. Strict structured output allows no optional keys. */
+export const answers = { symptom: analysis.omit({ damage: true }), damage: analysis.required() };
 
 /** An unlikely cause counts too: the owner cannot tell which one it is. */
 export const highestUrgency = (causes: Cause[]): Urgency | null =>

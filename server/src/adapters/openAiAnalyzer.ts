@@ -1,4 +1,4 @@
-import { analysis, type Analysis } from '@garage/core/assistant/analysis';
+import { answers, type Analysis } from '@garage/core/assistant/analysis';
 import type { AiAnalyzer } from '../ports/aiAnalyzer.ts';
 import { instructionsFor } from './analysisPrompt.ts';
 
@@ -7,9 +7,6 @@ export interface ModelSettings {
   model: string;
   apiKey?: string;
 }
-
-// Strict structured output allows no optional keys.
-const ANSWERS = { symptom: analysis.omit({ damage: true }), damage: analysis.required() };
 
 /** Asks any model that speaks OpenAI's chat completions protocol, hosted or not. */
 export const openAiAnalyzer = ({ baseUrl, model, apiKey }: ModelSettings): AiAnalyzer => ({
@@ -39,7 +36,7 @@ export const openAiAnalyzer = ({ baseUrl, model, apiKey }: ModelSettings): AiAna
           ],
         },
       ],
-      output: Output.object<Analysis>({ schema: ANSWERS[mode] }),
+      output: Output.object<Analysis>({ schema: answers[mode] }),
       maxRetries: 2,
       abortSignal: signal,
     });
