@@ -20,9 +20,7 @@ const SEARCHED_TAGS = ['name', 'name:ru', 'alt_name', 'brand', 'brand:en', 'bran
 function kindOf(tags: Tags): ProviderKind | undefined {
   if (tags.amenity === 'fuel') return 'fuel';
   if (tags.shop === 'car_repair') return 'workshop';
-  if (tags['service:vehicle:towing'] === 'yes' || [tags.amenity, tags.shop, tags.office].includes('towing')) {
-    return 'towing';
-  }
+  if (tags.shop === 'towing' || tags['service:vehicle:towing'] === 'yes') return 'towing';
 }
 
 /** What an element is, for saying why it is left out. */

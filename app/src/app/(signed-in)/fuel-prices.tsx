@@ -1,0 +1,1 @@
+export { FuelPricesScreen as default } from '../../features/providers/nearby/FuelPricesScreen';
