@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createPin } from '@garage/core/pins/contracts';
 import { newId } from '../../app/src/platform/ids';
 import { launch, signUp, tap, type } from './support/app.tsx';
 import { phone } from './support/phone.ts';
-import { Platform } from 'react-native';
 
 test('the map opens where the phone is, a pin opens its sheet, and a long press adds another', async () => {
   // Both platforms share a server, so each takes a town of its own.

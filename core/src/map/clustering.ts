@@ -1,3 +1,4 @@
+import { PIN_KINDS } from '../pins/contracts.ts';
 import type { Cluster } from './contracts.ts';
 import { project, worldSize, type Bounds, type Point } from './mercator.ts';
 
@@ -14,6 +15,7 @@ export type Tally = Cluster & { id: string | null };
 // Makes a cell 64 points wide at a whole zoom.
 const LEVELS_PAST_ZOOM = 3;
 const MOST_CELLS_ACROSS = 32;
+const TOWN_ZOOMS = { from: 11, until: 16 };
 
 /** The least distance between two markers on screen, in points. */
 export const MARKER_SPACING = 48;
@@ -55,4 +57,13 @@ export function spacedOut(tallies: Tally[], zoom: number): Tally[] {
     else placed.push({ x, y, tally });
   }
   return placed.map(({ tally }) => tally);
+}
+
+/** Over a town, what drivers have posted stands apart from providers, whose numbers would swallow it. */
+export function markersOf(tallies: Tally[], zoom: number): Tally[] {
+  const isTownInView = zoom >= TOWN_ZOOMS.from && zoom < TOWN_ZOOMS.until;
+  const standsApart = ({ kind }: Tally): boolean => isTownInView && PIN_KINDS.some((pinKind) => pinKind === kind);
+  return [tallies.filter((tally) => !standsApart(tally)), tallies.filter(standsApart)].flatMap((group) =>
+    spacedOut(group, zoom),
+  );
 }

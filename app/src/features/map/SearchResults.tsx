@@ -4,10 +4,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { searchMap } from '@garage/core/map/contracts';
-import { searchText } from '@garage/core/providers/searchText';
 import { currentLanguage } from '../../platform/language';
 import { ZOOMS } from '../../platform/map/areas';
-import { PLACES, type Place } from '../../platform/map/gazetteer';
+import { useTownsNamed } from '../../platform/map/useTownsNamed';
 import { useApiQuery } from '../../platform/queries';
 import { RowGroup, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
@@ -18,16 +17,6 @@ import { SpotRow } from './SpotRow';
 import type { Exploring } from './useExploring';
 
 const MOST_TOWNS = 4;
-
-const TOWNS = PLACES.filter(({ kind }) => kind !== 'country' && kind !== 'sea').map((town) => ({
-  ...town,
-  words: ` ${searchText(Object.values(town.names).join(' '))}`,
-}));
-
-function townsNamed(typed: string): Place[] {
-  const start = searchText(typed);
-  return start ? TOWNS.filter(({ words }) => words.includes(` ${start}`)).slice(0, MOST_TOWNS) : [];
-}
 
 interface Props {
   text: string;
@@ -43,7 +32,7 @@ export function SearchResults({
 }: Props): ReactNode {
   const { t } = useLingui();
   const language = currentLanguage();
-  const towns = townsNamed(text);
+  const towns = useTownsNamed(text).slice(0, MOST_TOWNS);
   const query = useApiQuery(searchMap, { query: { lat: origin.lat, lng: origin.lng, text } }, { keepPrevious: true });
 
   return (

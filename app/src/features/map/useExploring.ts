@@ -8,7 +8,7 @@ import type { Camera, Viewport } from '../../platform/map/types';
 import { lastAddedPin } from '../pins/lastAdded';
 
 /** How often the map and its list ask for what others have added. */
-export const REFRESH_MS = 10_000;
+export const REFRESH_MS = 6000;
 
 /** What the map, its list and its search share. */
 export interface Exploring {

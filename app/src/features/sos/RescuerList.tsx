@@ -23,7 +23,7 @@ export function RescuerRow({ rescuer, here }: { rescuer: ProviderSummary; here: 
   return (
     <ListRow
       title={name}
-      subtitle={joined(spotCaption(rescuer, here), !here && address, phone.replace(/ /g, '\u00a0'))}
+      subtitle={joined(spotCaption(rescuer, here), !here && address)}
       controls={
         phone ? (
           <CallButton compact variant="dangerSoft" phone={phone} name={name} />
@@ -32,6 +32,11 @@ export function RescuerRow({ rescuer, here }: { rescuer: ProviderSummary; here: 
         )
       }
     >
+      {phone ? (
+        <Text variant="label" tabular selectable>
+          {phone}
+        </Text>
+      ) : null}
       <ProviderFacts provider={rescuer} />
     </ListRow>
   );

@@ -5,6 +5,7 @@ import { useIsOnline } from '../connection';
 import { currentLanguage } from '../language';
 import { Canvas } from './Canvas';
 import { Credit } from './Credit';
+import type { Place } from './gazetteer';
 import { labelsInView } from './labels';
 import { mapStyle } from './mapStyle';
 import { HereDot, MarkerShape, SELECTED_OFFSET } from './MarkerShape';
@@ -12,6 +13,8 @@ import { PALETTES } from './palettes';
 import { PlaceName } from './PlaceName';
 import type { MapMarker, MapViewProps, Overlay, Viewport } from './types';
 import { useStreetStyle } from './useStreetStyle';
+
+const LAYERS = { name: 1, here: 2, cluster: 3, marker: 4, selected: 5 };
 
 const overlayOf = ({ id, lat, lng, label, onPress, ...shape }: MapMarker): Overlay => ({
   // Phones measure an overlay when it is added, so one that changes its shape is added anew.
@@ -21,18 +24,19 @@ const overlayOf = ({ id, lat, lng, label, onPress, ...shape }: MapMarker): Overl
   label,
   onPress,
   view: <MarkerShape {...shape} />,
-  zIndex: shape.selected ? 4 : 2,
+  zIndex: shape.selected ? LAYERS.selected : shape.count ? LAYERS.cluster : LAYERS.marker,
   offset: shape.selected ? SELECTED_OFFSET : undefined,
 });
 
 export function DrawnMap({
+  places,
   markers = [],
   here,
   outlineOnly,
   tone = 'neutral',
   onMove,
   ...props
-}: MapViewProps): ReactNode {
+}: MapViewProps & { places: Place[] }): ReactNode {
   const { t } = useLingui();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [isStyleBroken, setIsStyleBroken] = useState(false);
@@ -41,20 +45,29 @@ export function DrawnMap({
   const needsSketch = !useIsOnline() || !streets || !areTilesArriving;
   // A street style is drawn for one ground, and the usual ones are light.
   const palette = PALETTES[tone][useColorScheme() === 'dark' && !streets ? 'dark' : 'light'];
-  const style = useMemo(() => mapStyle(palette, streets, needsSketch), [palette, streets, needsSketch]);
+  const style = useMemo(() => mapStyle(palette, places, streets, needsSketch), [palette, places, streets, needsSketch]);
 
   const labels =
-    needsSketch && viewport ? labelsInView(viewport, here ? [...markers, here] : markers, currentLanguage()) : [];
+    needsSketch && viewport
+      ? labelsInView(places, viewport, here ? [...markers, here] : markers, currentLanguage())
+      : [];
   const overlays: Overlay[] = [
     ...labels.map(({ name, kind, ...label }) => ({
       ...label,
       view: <PlaceName name={name} kind={kind} palette={palette} />,
-      zIndex: 1,
+      zIndex: LAYERS.name,
     })),
     ...markers.map(overlayOf),
   ];
   if (here)
-    overlays.push({ id: 'here', lat: here.lat, lng: here.lng, label: t`You are here`, view: <HereDot />, zIndex: 3 });
+    overlays.push({
+      id: 'here',
+      lat: here.lat,
+      lng: here.lng,
+      label: t`You are here`,
+      view: <HereDot />,
+      zIndex: LAYERS.here,
+    });
 
   return (
     <>

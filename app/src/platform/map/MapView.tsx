@@ -6,9 +6,10 @@ import { giveUpOnMaps, useCanDrawMap } from './availability';
 import type { MapViewProps } from './types';
 
 // MapLibre and the outline are large, so they are fetched only when a map is shown.
-const DrawnMap = lazy<ComponentType<MapViewProps>>(async () => {
+const LazyMap = lazy<ComponentType<MapViewProps>>(async () => {
   try {
-    return { default: (await import('./DrawnMap')).DrawnMap };
+    const [{ DrawnMap }, { PLACES }] = await Promise.all([import('./DrawnMap'), import('./gazetteer')]);
+    return { default: (props: MapViewProps) => <DrawnMap {...props} places={PLACES} /> };
   } catch {
     giveUpOnMaps();
     return { default: () => null };
@@ -22,7 +23,7 @@ export function MapView(props: MapViewProps): ReactNode {
   return (
     <View style={styles.frame}>
       <Suspense fallback={<Loading />}>
-        <DrawnMap {...props} />
+        <LazyMap {...props} />
       </Suspense>
     </View>
   );

@@ -66,7 +66,7 @@ const useStyles = themed((colors) => ({
   cluster: { minWidth: 34, height: 34, paddingHorizontal: 5, borderWidth: 3, backgroundColor: colors.surface },
   count: { fontWeight: '700' },
   pinHead: { ...CENTRED, position: 'absolute', width: PIN.width, height: PIN.width },
-  // The blue that every map uses for "you".
-  halo: { ...CENTRED, width: 32, height: 32, borderRadius: radius.pill, backgroundColor: 'rgba(26, 115, 232, 0.22)' },
+  // The blue that every map uses for "you". The halo shows around a marker that stands on it.
+  halo: { ...CENTRED, width: 48, height: 48, borderRadius: radius.pill, backgroundColor: 'rgba(26, 115, 232, 0.22)' },
   dot: { ...RAISED, width: 18, height: 18, borderWidth: 3, borderColor: '#FFFFFF', backgroundColor: '#1A73E8' },
 }));

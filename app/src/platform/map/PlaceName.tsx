@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
 import { Text } from '../../ui/Text';
-import { PLACE_KINDS, type PlaceKind } from './gazetteer';
+import type { PlaceKind } from './gazetteer';
+import { PLACE_KINDS } from './placeKinds';
 import type { Palette } from './palettes';
 
 const LOOKS: Record<PlaceKind, TextStyle & { ink: keyof Palette }> = {

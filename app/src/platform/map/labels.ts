@@ -1,7 +1,8 @@
 import { project, worldSize, type Point } from '@garage/core/map/mercator';
 import type { Position } from '@garage/core/measures/geo';
 import type { Language } from '@garage/core/measures/languages';
-import { PLACE_KINDS, PLACES, type PlaceKind } from './gazetteer';
+import type { Place, PlaceKind } from './gazetteer';
+import { PLACE_KINDS } from './placeKinds';
 import type { Viewport } from './types';
 
 type Offset = [x: number, y: number];
@@ -36,6 +37,7 @@ const offsetsFor = (width: number): Offset[] => [
  * phone MapLibre draws no text without a glyph server.
  */
 export function labelsInView(
+  places: Place[],
   { zoom, bounds: [west, south, east, north] }: Viewport,
   markers: Position[],
   language: Language,
@@ -53,7 +55,7 @@ export function labelsInView(
     box.y < last.y &&
     !taken.some((other) => overlap(box, other));
 
-  return PLACES.flatMap(({ names, kind, lat, lng }, index): Label[] => {
+  return places.flatMap(({ names, kind, lat, lng }, index): Label[] => {
     const { from, until, fontSize } = PLACE_KINDS[kind];
     if (zoom < from || zoom >= until) return [];
     const name = names[language];

@@ -5,29 +5,26 @@ import type {
   StyleSpecification,
 } from '@maplibre/maplibre-react-native';
 import type { Feature, GeoJSON } from 'geojson';
-import { PLACE_KINDS, PLACES } from './gazetteer';
+import type { Place } from './gazetteer';
 import outline from './outline.json';
 import type { Palette } from './palettes';
+import { PLACE_KINDS } from './placeKinds';
 
 // Closer than these, the outline would be visibly off: its coast beside a street map's, and its roads beside a pin.
 const COAST_UNTIL_ZOOM = 9;
 const ROADS_UNTIL_ZOOM = 14.5;
-
-// A town's tint at zoom 16, in points for each square root of its population: about 8 km for Tbilisi.
-const SPRAWL = 11;
+const LAST_ZOOM = 24;
 
 const source = (data: GeoJSON): SourceSpecification => ({ type: 'geojson', data, maxzoom: 12 });
 const areas = (rings: number[][][]): SourceSpecification =>
   source({ type: 'MultiPolygon', coordinates: rings.map((ring) => [ring]) });
 const lines = (coordinates: number[][][]): SourceSpecification => source({ type: 'MultiLineString', coordinates });
 
-const towns = PLACES.filter(({ kind }) => !['country', 'sea', 'district'].includes(kind)).map(
-  ({ kind, lat, lng, population }): Feature => ({
-    type: 'Feature',
-    geometry: { type: 'Point', coordinates: [lng, lat] },
-    properties: { kind, sprawl: SPRAWL * Math.sqrt(Math.max(population, 2000)) },
-  }),
-);
+const dotOf = ({ kind, lat, lng }: Place): Feature => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates: [lng, lat] },
+  properties: { kind },
+});
 
 const SOURCES = {
   'outline-sea': areas(outline.sea),
@@ -37,7 +34,7 @@ const SOURCES = {
   'outline-rivers': lines(outline.rivers),
   'outline-roads': lines(outline.roads),
   'outline-highways': lines(outline.highways),
-  'outline-towns': source({ type: 'FeatureCollection', features: towns }),
+  'outline-built-up': areas(outline.builtUp),
 };
 type SourceId = keyof typeof SOURCES;
 
@@ -62,22 +59,11 @@ const landLayers = (palette: Palette): LayerSpecification[] => [
   fill('outline-neighbours', palette.abroad),
   stroke('outline-neighbours', palette.faintBorder, 1, 2),
   fill('outline-georgia', palette.land),
+  fill('outline-built-up', palette.builtUp),
   stroke('outline-georgia', palette.border, 1, 2),
 ];
 
 const sketchLayers = (palette: Palette): LayerSpecification[] => [
-  {
-    id: 'outline-built-up',
-    source: 'outline-towns',
-    type: 'circle',
-    minzoom: 7,
-    maxzoom: 12,
-    paint: {
-      'circle-color': palette.builtUp,
-      'circle-blur': 0.4,
-      'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], 0, 0, 16, ['get', 'sprawl']],
-    },
-  },
   ...[
     fill('outline-lakes', palette.water),
     stroke('outline-rivers', palette.water, 0.8, 14),
@@ -103,21 +89,27 @@ const sketchLayers = (palette: Palette): LayerSpecification[] => [
 ];
 
 /** The bundled outline, beneath the street style if there is one. The sketch adds rivers, main roads and towns. */
-export function mapStyle(palette: Palette, streets: StyleSpecification | null, hasSketch: boolean): StyleSpecification {
-  const outlineLayers = hasSketch
-    ? [...landLayers(palette), ...sketchLayers(palette)]
-    : landLayers(palette).map((layer) => ({ ...layer, maxzoom: COAST_UNTIL_ZOOM }));
+export function mapStyle(
+  palette: Palette,
+  places: Place[],
+  streets: StyleSpecification | null,
+  hasSketch: boolean,
+): StyleSpecification {
+  // Always stated, because on a change of style MapLibre keeps a limit that the new one leaves out.
+  const maxzoom = hasSketch ? LAST_ZOOM : COAST_UNTIL_ZOOM;
+  const towns = source({ type: 'FeatureCollection', features: places.map(dotOf) });
   return {
     ...streets,
     version: 8,
-    sources: { ...SOURCES, ...streets?.sources },
+    sources: { ...SOURCES, 'outline-towns': towns, ...streets?.sources },
     layers: [
       {
         id: 'outline-ground',
         type: 'background',
         paint: { 'background-color': hasSketch ? palette.abroad : palette.builtUp },
       },
-      ...outlineLayers,
+      ...landLayers(palette).map((layer) => ({ ...layer, maxzoom })),
+      ...(hasSketch ? sketchLayers(palette) : []),
       // The street style's own ground would hide the outline.
       ...(streets?.layers.filter(({ type }) => type !== 'background') ?? []),
     ],

@@ -84,6 +84,16 @@ test('a pin leaves the map and the list when it expires, or when its author is b
   expect(await shown()).toEqual([[], []]);
 });
 
+test('over a town, a pin is not swallowed by the providers around it', async () => {
+  await placeProviders(server.db, [TBILISI, TBILISI]);
+  await addPin(user, 'Pothole', TBILISI);
+  expect(await area(around(TBILISI, 0.05, 12))).toMatchObject({
+    spots: [{ title: 'Pothole' }],
+    clusters: [{ count: 2 }],
+  });
+  expect(await area()).toMatchObject({ spots: [], clusters: [{ count: 3 }] });
+});
+
 test.each([
   ['ok', { west: -180, south: -90, east: 180, north: 90, zoom: 22 }],
   ['ok', { west: 50, east: 40, south: 44, north: 41 }],

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { gridOver, spacedOut, type Tally } from '@garage/core/map/clustering';
+import { gridOver, markersOf, type Tally } from '@garage/core/map/clustering';
 import { NEARBY_SPOTS, type Cluster, type Spot } from '@garage/core/map/contracts';
 import type { Bounds } from '@garage/core/map/mercator';
 import { distanceBetween, type Position } from '@garage/core/measures/geo';
@@ -37,7 +37,7 @@ export async function spotsInArea(
   ];
   const { rows } = await sql<Tally>`${sql.join(parts, sql` union all `)}`.execute(db);
 
-  const tallies = spacedOut(rows, zoom);
+  const tallies = markersOf(rows, zoom);
   const ids = anyOf(tallies.flatMap(({ id }) => id ?? []));
   const spots = await Promise.all([
     selectSummaries(db).where('id', '=', ids).execute(),
