@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactNode } from 'react';
 import { isPin, listNearbySpots } from '@garage/core/map/contracts';
+import { contains } from '@garage/core/map/mercator';
 import { useCanDrawMap } from '../../platform/map/availability';
 import { useApiQuery } from '../../platform/queries';
 import { Row } from '../../ui/layout';
@@ -15,7 +16,7 @@ import { REFRESH_MS, type Exploring } from './useExploring';
 
 export function NearbyList({ exploring, onAdd }: { exploring: Exploring; onAdd: () => void }): ReactNode {
   const { t } = useLingui();
-  const { origin, kinds, location, reveal } = exploring;
+  const { origin, kinds, location, viewport, select, reveal } = exploring;
   const canDrawMap = useCanDrawMap();
   const query = useApiQuery(
     listNearbySpots,
@@ -29,7 +30,14 @@ export function NearbyList({ exploring, onAdd }: { exploring: Exploring; onAdd: 
         <List
           items={spots}
           keyOf={({ id }) => id}
-          renderItem={(spot) => <SpotRow spot={spot} from={origin} onPress={reveal} />}
+          // Moving the map sorts the list anew, so it moves only when it must.
+          renderItem={(spot) => (
+            <SpotRow
+              spot={spot}
+              from={origin}
+              onPress={viewport && !contains(viewport.bounds, spot) ? reveal : select}
+            />
+          )}
           header={
             <>
               {!canDrawMap && <Notice text={t`This device cannot draw the map, so here is the list.`} />}

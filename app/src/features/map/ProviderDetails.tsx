@@ -7,7 +7,6 @@ import { Text } from '../../ui/Text';
 import { CallButton, DirectionsButton } from '../providers/contactButtons';
 import { providerName } from '../providers/kinds';
 import { ProviderFacts } from '../providers/ProviderFacts';
-import { OsmCredit } from '../providers/sources';
 
 export function ProviderDetails({ provider }: { provider: ProviderSummary }): ReactNode {
   const { t } = useLingui();
@@ -26,7 +25,6 @@ export function ProviderDetails({ provider }: { provider: ProviderSummary }): Re
         label={isBookable ? t`See services and book` : kind === 'fuel' ? t`See prices` : t`See details`}
         href={`/providers/${id}`}
       />
-      <OsmCredit providers={[provider]} />
     </>
   );
 }
