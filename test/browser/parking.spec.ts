@@ -1,3 +1,4 @@
+import { getMapStyle } from '@garage/core/map/style';
 import { addVehicle } from '../../dev/records.ts';
 import { button, fill, goOffline, link, save, stat, synced, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -6,10 +7,8 @@ const CAR = { lat: 41.693817, lng: 44.801529 };
 const TO_THE_SOUTH_WEST = { latitude: CAR.lat - 0.001, longitude: CAR.lng - 0.001, accuracy: 10 };
 
 const way = (page) => stat(page, 'Way to your car');
-
-async function walkTo(page, geolocation) {
-  await page.context().setGeolocation(geolocation);
-}
+const walkTo = (page, geolocation) => page.context().setGeolocation(geolocation);
+const carOnMap = (page) => page.getByLabel('Your car', { exact: true });
 
 test('acceptance 5: offline, parking saved on floor B2 is there on reopening and leads back to the car', async ({
   server,
@@ -27,6 +26,7 @@ test('acceptance 5: offline, parking saved on floor B2 is there on reopening and
   await link(page, /^Find my car.*B2/).click();
   await expect(stat(page, 'Floor')).toContainText('B2');
   await expect(way(page)).toContainText(/139\smWalk north-east.*Bearing 37°.*±10\sm/);
+  await expect(carOnMap(page)).toBeVisible();
 
   await page.evaluate(() =>
     dispatchEvent(new DeviceOrientationEvent('deviceorientationabsolute', { absolute: true, alpha: 240 })),
@@ -35,6 +35,10 @@ test('acceptance 5: offline, parking saved on floor B2 is there on reopening and
 
   await walkTo(page, { latitude: CAR.lat - 0.0001, longitude: CAR.lng, accuracy: 15 });
   await expect(way(page)).toContainText('You are here');
+
+  await button(page, 'Park here').click();
+  await expect(stat(page, 'Floor')).toBeHidden();
+  await expect(text(page, /^Parking saved$/)).toBeVisible();
 
   await button(page, 'Clear').click();
   await expect(text(page, 'No parking saved')).toBeVisible();
@@ -67,6 +71,7 @@ test('no request through save, sync, Navigate and signing out holds a trace of t
   await button(page, 'Undo').click();
   await link(page, /^Find my car.*Mezzanine/).click();
   await expect(way(page)).toContainText('Walk north-east');
+  await expect(carOnMap(page)).toBeVisible();
 
   await page.goto('/profile');
   await button(page, 'Sign out').click();
@@ -79,6 +84,8 @@ test('no request through save, sync, Navigate and signing out holds a trace of t
   const sent = requests.map((request) => [request.url(), JSON.stringify(request.headers()), request.postData()]);
   const traffic = [...sent.flat(), ...frames].join('\n');
   expect(traffic).toContain('61234');
+  // Without the street style, there are no tiles to ask for.
+  expect(traffic).not.toContain(getMapStyle.path);
   // A colon before the digits makes them the seconds of an instant.
   expect(traffic).not.toMatch(/Mezzanine|Zulu|Pomegranate|(?<![:\d])(41\.69|44\.80)/);
   expect(requests.map((request) => request.url()).filter((url) => !url.includes(server.url))).toEqual([]);

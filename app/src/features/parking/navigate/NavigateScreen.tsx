@@ -16,12 +16,13 @@ import { useParkHere } from '../saving/useParkHere';
 import { CompassCard } from './CompassCard';
 import { NoPositionNotice } from './NoPositionNotice';
 import { SpotCard } from './SpotCard';
+import { WalkingLine } from './WalkingLine';
 
 export function NavigateScreen({ pin }: { pin: ParkingPin }): ReactNode {
   const { t } = useLingui();
   const car = positionOf(pin);
   const walker = useLocation({ stepM: 0, enabled: car !== null });
-  const parkHere = useParkHere();
+  const parkHere = useParkHere(walker.fix);
   const isDenied = walker.status === 'denied';
   const canGuide = car !== null && !isDenied;
   const time = format.dayAndTime(pin.savedAt);
@@ -46,6 +47,7 @@ export function NavigateScreen({ pin }: { pin: ParkingPin }): ReactNode {
         {canGuide && <CompassCard car={car} walker={walker} />}
         <Stack gap="lg">
           <SpotCard details={pin} />
+          {car && <WalkingLine key={pin.id} car={car} walker={walker.fix} />}
         </Stack>
       </Columns>
     </Screen>

@@ -2,11 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { Notice } from '../../../ui/Notice';
-import { usePinBeingLocated } from '../saving/locateCar';
+import { useLocating } from '../saving/locateCar';
 
 export function NoPositionNotice({ pinId }: { pinId: string }): ReactNode {
   const { t } = useLingui();
-  const isLocating = usePinBeingLocated() === pinId;
+  const isLocating = useLocating()?.pinId === pinId;
   return (
     <Notice
       tone="warning"

@@ -32,7 +32,7 @@ export function Readout({ way, heading, ink }: { way: Way; heading: number | nul
           {distance.slice(unitStart)}
         </Text>
       </Text>
-      <Text variant="figure" align="center" aria-live="polite" style={inked}>
+      <Text variant="heading" align="center" aria-live="polite" style={inked}>
         {directionText(way.bearing, heading)}
       </Text>
       <Text variant="caption" align="center" tabular style={inked}>

@@ -1,13 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { NO_DETAILS, positionOf, type ParkingPin } from '@garage/core/parking/pin';
+import { positionOf, type ParkingDetails, type ParkingPin } from '@garage/core/parking/pin';
 import { locationPermission } from '../../../platform/location/gps';
+import type { Fix } from '../../../platform/location/types';
 import { requestLocation } from '../../../platform/location/useLocation';
 import { changePin, removePin } from '../../../store/parking/savedPin';
-import { toast, toastError } from '../../../ui/toast';
+import { ACTION_TOAST_MS, toast, toastError } from '../../../ui/toast';
 import { dropPin, type Drop } from './dropPin';
-
-const DOUBLE_TAP_MS = 600;
 
 let lastDrop: Drop | undefined;
 
@@ -17,20 +16,20 @@ const undoTo = (pin: ParkingPin): Parameters<typeof toast>[1] => ({
 });
 
 /** Asks for location if need be, saves where the device is, and says so. Refused, it saves nothing. */
-export async function saveParking(details = NO_DETAILS): Promise<void> {
+export async function saveParking(details: ParkingDetails, followed?: Fix | null): Promise<void> {
   const isAllowed = (await locationPermission()) === 'granted' || (await requestLocation()) === 'granted';
   if (!isAllowed) return;
 
-  const drop = await dropPin(details);
-  // After a double tap, Undo must still lead to the pin that the first tap replaced.
-  if (lastDrop?.replaced && isDoubleTap(lastDrop, drop)) drop.replaced = lastDrop.replaced;
+  const drop = await dropPin(details, followed);
+  // After a second tap while it is on offer, Undo must still lead to the pin that the first tap replaced.
+  if (lastDrop?.replaced && isRepeat(lastDrop, drop)) drop.replaced = lastDrop.replaced;
   lastDrop = drop;
   announce(drop);
 }
 
-const isDoubleTap = (first: Drop, second: Drop): boolean =>
+const isRepeat = (first: Drop, second: Drop): boolean =>
   second.replaced?.id === first.pin.id &&
-  Date.parse(second.pin.savedAt) - Date.parse(first.pin.savedAt) < DOUBLE_TAP_MS;
+  Date.parse(second.pin.savedAt) - Date.parse(first.pin.savedAt) < ACTION_TOAST_MS;
 
 function announce({ pin, replaced }: Drop): void {
   const text = positionOf(pin) ? t`Parking saved` : t`Parking saved, with no GPS position so far`;

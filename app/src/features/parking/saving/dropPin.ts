@@ -1,8 +1,9 @@
 import type { ParkingDetails, ParkingPin } from '@garage/core/parking/pin';
 import { newId } from '../../../platform/ids';
+import type { Fix } from '../../../platform/location/types';
 import { amendPin, changePin, useSavedPin } from '../../../store/parking/savedPin';
 import { toastError } from '../../../ui/toast';
-import { locateCar } from './locateCar';
+import { locateCar, stopLocating, useLocating } from './locateCar';
 
 const WAIT_FOR_FIX_MS = 2000;
 
@@ -11,32 +12,30 @@ export interface Drop {
   replaced: ParkingPin | null;
 }
 
-/** Saves a pin with the first fix, or after a short wait with none. Better fixes go on sharpening it. */
-export async function dropPin(details: ParkingDetails): Promise<Drop> {
+// A pin that was cleared or undone needs the GPS no longer.
+useSavedPin.subscribe(({ pin }, before) => {
+  const locatedId = useLocating.getState()?.pinId;
+  if (before.pin?.id === locatedId && pin?.id !== locatedId) stopLocating();
+});
+
+/**
+ * Saves a pin with the first fix, or after a short wait with none. Better fixes go on sharpening it.
+ * `followed` is the last fix of a screen that is following the device already.
+ */
+export async function dropPin(details: ParkingDetails, followed?: Fix | null): Promise<Drop> {
   const id = newId();
   let pin: ParkingPin = { ...details, id, lat: null, lng: null, accuracyM: null, savedAt: new Date().toISOString() };
   let isWaiting = true;
 
-  const stopLocating = await new Promise<() => void>((resolve) => {
-    const timer = setTimeout(() => resolve(stop), WAIT_FOR_FIX_MS);
-    const stop = locateCar(id, (position) => {
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, WAIT_FOR_FIX_MS);
+    locateCar(id, followed ?? null, (position) => {
       if (!isWaiting) return void amendPin(id, position).catch(toastError);
       pin = { ...pin, ...position };
       clearTimeout(timer);
-      resolve(stop);
+      resolve();
     });
   });
   isWaiting = false;
-
-  const replaced = await changePin(() => pin);
-  whenPinIsGone(id, stopLocating);
-  return { pin, replaced };
-}
-
-function whenPinIsGone(id: string, listener: () => void): void {
-  const unsubscribe = useSavedPin.subscribe(({ pin }) => {
-    if (pin?.id === id) return;
-    unsubscribe();
-    listener();
-  });
+  return { pin, replaced: await changePin(() => pin) };
 }
