@@ -1,9 +1,9 @@
-import { appSchema, Database, Model, Q, type RawRecord } from '@nozbe/watermelondb';
+import { appSchema, Database, Model } from '@nozbe/watermelondb';
 import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { z } from 'zod';
 import { tableOf } from './columns';
-import { WHERE_ID_IN, type Sql, type SqlValue } from './sql';
+import type { Sql } from './sql';
 import { sqlAdapter } from './sqlAdapter';
 import { prepareSchema } from './sqlSchema';
 
@@ -29,6 +29,7 @@ type Pending = Map<string, Map<string, object | null>>;
 /** A WatermelonDB database that takes and gives plain rows. A row is never changed in place. */
 export class LocalDatabase<Rows extends RowTypes<Rows>> {
   private readonly database: Database;
+  private readonly loaded = new Map<string, Promise<Map<string, Model>>>();
 
   private constructor(database: Database) {
     this.database = database;
@@ -48,14 +49,14 @@ export class LocalDatabase<Rows extends RowTypes<Rows>> {
     );
   }
 
-  /** `clauses` is the SQL that follows the table's name. */
-  async all<Table extends Name<Rows>>(table: Table, clauses = '', ...values: SqlValue[]): Promise<Rows[Table][]> {
-    return (await this.models(table, clauses, values)).map((model) => model._raw as never);
+  async all<Table extends Name<Rows>>(table: Table, where?: (row: Rows[Table]) => boolean): Promise<Rows[Table][]> {
+    const rows = Array.from((await this.models(table)).values(), (model): Rows[Table] => model._raw as never);
+    return where ? rows.filter(where) : rows;
   }
 
   async byId<Table extends Name<Rows>>(table: Table, ids: string[]): Promise<Map<string, Rows[Table]>> {
-    const rows = ids.length > 0 ? await this.all(table, WHERE_ID_IN, JSON.stringify(ids)) : [];
-    return new Map(rows.map((row) => [row.id, row]));
+    const models = await this.models(table);
+    return new Map(ids.filter((id) => models.has(id)).map((id) => [id, models.get(id)?._raw as never]));
   }
 
   async find<Table extends Name<Rows>>(table: Table, id: string): Promise<Rows[Table] | undefined> {
@@ -92,38 +93,49 @@ export class LocalDatabase<Rows extends RowTypes<Rows>> {
   }
 
   erase(): Promise<void> {
-    return this.database.write(() => this.database.unsafeResetDatabase());
+    return this.database.write(async () => {
+      await this.database.unsafeResetDatabase();
+      this.loaded.clear();
+    });
   }
 
-  private models(table: string, clauses: string, values: SqlValue[]): Promise<Model[]> {
-    return this.database
-      .get(table)
-      .query(Q.unsafeSqlQuery(`select * from "${table}" ${clauses}`, values))
-      .fetch();
+  /** Each table is read once. Every call to SQLite crosses to another thread, and a garage fits in memory. */
+  private models(table: string): Promise<Map<string, Model>> {
+    const load = async (): Promise<Map<string, Model>> =>
+      new Map((await this.database.get(table).query().fetch()).map((model) => [model.id, model]));
+    const models = this.loaded.get(table) ?? load();
+    this.loaded.set(table, models);
+    return models;
   }
 
   private async store(pending: Pending): Promise<void> {
-    const existing = new Map<string, { model: Model; raw: RawRecord }>();
-    for (const [table, rows] of pending) {
-      for (const model of await this.models(table, WHERE_ID_IN, [JSON.stringify([...rows.keys()])])) {
-        existing.set(table + model.id, { model, raw: model._raw });
-      }
-    }
-    const prepared = [...pending].flatMap(([table, rows]) => {
+    const tables = await Promise.all(
+      [...pending].map(async ([table, rows]) => ({ table, rows, models: await this.models(table) })),
+    );
+    const steps = tables.flatMap(({ table, rows, models }) => {
       const collection = this.database.get(table);
       return [...rows].flatMap(([id, row]) => {
-        const model = existing.get(table + id)?.model;
-        if (!model) return row ? collection.prepareCreateFromDirtyRaw(row) : [];
-        model._raw = sanitizedRaw(row ?? model._raw, collection.schema);
-        return row ? model.prepareUpdate() : model.prepareDestroyPermanently();
+        const model = models.get(id) ?? (row && collection.prepareCreateFromDirtyRaw(row));
+        if (!model) return [];
+        const step = { model, models, before: model._raw, isKept: row !== null };
+        if (models.has(id)) {
+          model._raw = sanitizedRaw(row ?? model._raw, collection.schema);
+          if (row) model.prepareUpdate();
+          else model.prepareDestroyPermanently();
+        }
+        return step;
       });
     });
     try {
-      await this.database.batch(prepared);
+      await this.database.batch(steps.map(({ model }) => model));
     } catch (error) {
       // WatermelonDB would go on answering with values that never reached the disk.
-      for (const { model, raw } of existing.values()) model._raw = raw;
+      for (const { model, before } of steps) model._raw = before;
       throw error;
+    }
+    for (const { model, models, isKept } of steps) {
+      if (isKept) models.set(model.id, model);
+      else models.delete(model.id);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { holdStorage } from '../platform/browserTabs';
 import type { Sql } from './sql';
 
-let opening: Promise<unknown> = Promise.resolve();
+const databases = new Map<string, Promise<Sql>>();
 
 async function open(name: string, triesLeft = 20): Promise<Sql> {
   await holdStorage();
@@ -17,9 +17,9 @@ async function open(name: string, triesLeft = 20): Promise<Sql> {
   }
 }
 
-/** One at a time: the worker sets itself up during the first. */
+/** Opens each database once, and one at a time: the worker sets itself up during the first. */
 export function openSql(name: string): Promise<Sql> {
-  const opened = opening.then(() => open(name));
-  opening = opened.catch(() => undefined);
-  return opened;
+  const database = databases.get(name) ?? Promise.allSettled(databases.values()).then(() => open(name));
+  databases.set(name, database);
+  return database;
 }

@@ -7,9 +7,6 @@ export interface Sql {
   getAllAsync<Row>(source: string, values: SqlValue[]): Promise<Row[]>;
 }
 
-/** Takes the ids as one JSON array, however many they are. */
-export const WHERE_ID_IN = 'where id in (select value from json_each(?))';
-
 export async function inTransaction(sql: Sql, work: () => Promise<void>): Promise<void> {
   await sql.execAsync('begin immediate');
   try {

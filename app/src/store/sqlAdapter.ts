@@ -1,24 +1,23 @@
-import type { AppSchema, DatabaseAdapter, RawRecord, SchemaMigrations, TableSchema } from '@nozbe/watermelondb';
-import type { BatchOperation, CachedQueryResult } from '@nozbe/watermelondb/adapters/type';
-import type { SerializedQuery } from '@nozbe/watermelondb/Query';
+import type { AppSchema, DatabaseAdapter, DirtyRaw, SchemaMigrations, TableSchema } from '@nozbe/watermelondb';
 import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 import { inTransaction, type Sql } from './sql';
 import { batchStatements } from './sqlBatch';
-import { eraseAll } from './sqlSchema';
+import { columnsOf, eraseAll } from './sqlSchema';
 
 const unused = (...parameters: unknown[]): void =>
   (parameters.at(-1) as ResultCallback<never>)({
     error: new Error('The store does not use this part of WatermelonDB.'),
   });
 
-/** Runs WatermelonDB on expo-sqlite, on every platform. docs/architecture.md says why its own adapters will not do. */
+/**
+ * Runs WatermelonDB on expo-sqlite for `LocalDatabase`, which reads each table once and whole.
+ * docs/architecture.md says why WatermelonDB's own adapters will not do.
+ */
 export function sqlAdapter(sql: Sql, dbName: string, schema: AppSchema, migrations: SchemaMigrations): DatabaseAdapter {
-  // WatermelonDB wants only the id of a record that it already holds.
-  const held = new Set<string>();
   let queue: Promise<unknown> = Promise.resolve();
 
-  // It also needs its calls answered in order.
+  // WatermelonDB needs its calls answered in order.
   function inTurn<T>(callback: ResultCallback<T>, work: () => Promise<T>): void {
     queue = queue.then(work).then(
       (value) => callback({ value }),
@@ -26,45 +25,37 @@ export function sqlAdapter(sql: Sql, dbName: string, schema: AppSchema, migratio
     );
   }
 
-  function rawOrId(table: string, row: { id: string }): RawRecord | string {
-    if (held.has(table + row.id)) return row.id;
-    held.add(table + row.id);
-    return sanitizedRaw(row, schema.tables[table] as TableSchema);
-  }
-
-  function select({ description: { sql: query } }: SerializedQuery): Promise<{ id: string }[]> {
-    if (!query) throw new Error('The store writes its queries in SQL.');
-    return sql.getAllAsync(query.sql, query.values);
+  // As one JSON value, which crosses from the database's thread far faster than cell by cell.
+  async function readWhole(table: TableSchema): Promise<DirtyRaw[]> {
+    const pairs = columnsOf(table).map((column) => `'${column}', "${column}"`);
+    const [found] = await sql.getAllAsync<{ json: string }>(
+      `select json_group_array(json_object(${pairs.join()})) as json from "${table.name}"`,
+      [],
+    );
+    return JSON.parse(found?.json ?? '[]') as DirtyRaw[];
   }
 
   return {
     dbName,
     schema,
     migrations,
-    query: (query, callback: ResultCallback<CachedQueryResult>) =>
-      inTurn(callback, async () => (await select(query)).map((row) => rawOrId(query.table, row))),
+    query(query, callback) {
+      const table = schema.tables[query.table] as TableSchema;
+      inTurn(callback, async () => (await readWhole(table)).map((row) => sanitizedRaw(row, table)));
+    },
+    batch(operations, callback) {
+      // Encoded at once, since raw records may change while the batch waits its turn.
+      const statements = batchStatements(operations, schema);
+      const run = async (): Promise<void> => {
+        for (const statement of statements) await sql.runAsync(...statement);
+      };
+      inTurn(callback, statements.length > 1 ? () => inTransaction(sql, run) : run);
+    },
+    unsafeResetDatabase: (callback) => inTurn(callback, () => eraseAll(sql, schema)),
     find: unused,
     queryIds: unused,
     unsafeQueryRaw: unused,
     count: unused,
-    batch(operations: BatchOperation[], callback) {
-      // Encoded at once, since raw records may change while the batch waits its turn.
-      const statements = batchStatements(operations, schema);
-      inTurn(callback, async () => {
-        await inTransaction(sql, async () => {
-          for (const statement of statements) await sql.runAsync(...statement);
-        });
-        for (const [, table, item] of operations) {
-          if (typeof item === 'string') held.delete(table + item);
-          else held.add(table + item.id);
-        }
-      });
-    },
-    unsafeResetDatabase: (callback) =>
-      inTurn(callback, async () => {
-        await eraseAll(sql, schema);
-        held.clear();
-      }),
     getDeletedRecords: unused,
     destroyDeletedRecords: unused,
     unsafeLoadFromSync: unused,

@@ -1,9 +1,11 @@
 import type { AppSchema, DirtyRaw } from '@nozbe/watermelondb';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
-import { WHERE_ID_IN, type SqlValue } from './sql';
+import type { SqlValue } from './sql';
 import { columnsOf, quoted } from './sqlSchema';
 
-export type Statement = [source: string, values: SqlValue[]];
+const WHERE_ID_IN = 'where id in (select value from json_each(?))';
+
+type Statement = [source: string, values: SqlValue[]];
 
 /**
  * One statement for each run of like operations, with its rows as one JSON value. Every call crosses

@@ -7,12 +7,12 @@ import { unsentFields } from './tracking';
 /** Freezes all that is unsent into batches: parents, children, then deletes. The outbox must be empty. */
 export function freezeChanges({ db, newId, now }: Garage): Promise<void> {
   return db.write(async (batch) => {
-    const deletions = await db.all('deletions', 'where sendAt <= ?', now());
+    const deletions = await db.all('deletions', ({ sendAt }) => sendAt <= now());
     const deleted = new Set(deletions.map(({ id }) => id));
     const changes: Change[] = [];
 
     for (const table of TABLES) {
-      for (const row of await db.all(table, "where _status <> 'synced'")) {
+      for (const row of await db.all(table, ({ _status }) => _status !== 'synced')) {
         if (deleted.has(row.id) || deleted.has(vehicleIdOf(table, row))) continue;
         const action = row._status === 'created' ? 'create' : 'update';
         changes.push({ table, id: row.id, action, fields: fieldsOf(table, row, unsentFields(table, row)) });
@@ -25,7 +25,7 @@ export function freezeChanges({ db, newId, now }: Garage): Promise<void> {
       batch.remove('deletions', id);
       if (table !== 'vehicles') continue;
       for (const child of CHILD_TABLES) {
-        for (const row of await db.all(child, 'where vehicleId = ?', id)) batch.remove(child, row.id);
+        for (const row of await db.all(child, ({ vehicleId }) => vehicleId === id)) batch.remove(child, row.id);
       }
     }
 

@@ -8,7 +8,8 @@ import { sentExcept, unsentFields } from './tracking';
 
 /** Sends each frozen batch, unchanged however often it takes, until the outbox is empty. */
 export async function sendOutbox(garage: Garage): Promise<void> {
-  for (const frozen of await garage.db.all('outbox', 'order by position')) {
+  const outbox = await garage.db.all('outbox');
+  for (const frozen of outbox.sort((a, b) => a.position - b.position)) {
     const changes = JSON.parse(frozen.changes) as Change[];
     const reply = await send(garage, frozen.id, changes);
     await garage.db.write(async (batch) => {

@@ -4,9 +4,11 @@ import {
   perChildTable,
   TABLES,
   vehicleIdOf,
+  type FuelLog,
   type Table,
   type VehicleRecords,
 } from '@garage/core/garage/tables';
+import { compareDays } from '@garage/core/measures/days';
 import { toAttentionItem, type AttentionItem } from './attention';
 import type { Garage, GarageRows, TrackedRow } from './schema';
 
@@ -21,6 +23,10 @@ export interface GarageContents {
 
 const WATCHED = [...TABLES, 'deletions', 'uploads', 'outbox', 'attention', 'syncState'] as const;
 type Mirror = { [Name in keyof GarageRows]: Map<string, GarageRows[Name]> };
+
+// The rules sort a vehicle's records after every change, which costs little when they are nearly in order already.
+const inDrivingOrder = (a: Partial<FuelLog>, b: Partial<FuelLog>): number =>
+  compareDays(a.date ?? '', b.date ?? '') || (a.odometerKm ?? 0) - (b.odometerKm ?? 0);
 
 /** Reads the garage once and then follows its changes, so that opening a screen waits for nothing. */
 export async function observeGarage({ db }: Garage): Promise<{ contents: StoreApi<GarageContents>; stop: () => void }> {
@@ -46,7 +52,7 @@ export async function observeGarage({ db }: Garage): Promise<{ contents: StoreAp
     }));
   }
 
-  await Promise.all(WATCHED.map(async (name) => take(name, await db.all(name))));
+  await Promise.all(WATCHED.map(async (name) => take(name, (await db.all(name)).sort(inDrivingOrder))));
   publish(WATCHED);
   const subscriptions = WATCHED.map((name) =>
     db.observe(name, (stored, removed) => {
