@@ -32,7 +32,8 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
-    'expo-router',
+    // The website is split by hand: see src/shell/start.web.tsx.
+    ['expo-router', { asyncRoutes: false }],
     'expo-sqlite',
     'expo-secure-store',
     ['expo-localization', { supportedLocales: ['en', 'ka', 'ru'] }],

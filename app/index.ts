@@ -1,5 +1,5 @@
 import './src/platform/validation';
-import 'expo-router/entry';
+import './src/shell/start';
 import { startWidget } from './src/features/parking/widget/startWidget';
 
 // Not in a layout: Android also runs this file for the widget alone, with no screen.

@@ -1,21 +1,12 @@
-import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StorageRefused } from '../ui/StorageRefused';
 
-// The service worker downloads every screen, which must not compete with the first one.
-const PRECACHE_AFTER_MS = 1000;
+// Without these, nothing is drawn until the page has been measured.
+const UNMEASURED = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
 
-export function Providers({ children }: { children: ReactNode }): ReactNode {
-  const canStore = isSecureContext && navigator.cookieEnabled;
-  // Screens load on demand here. Outside a transition, React would hold each one back for 300 ms.
-  useEffect(() => router.setTransitionMode('always'), []);
-  useEffect(() => {
-    if (__DEV__ || !canStore || !('serviceWorker' in navigator)) return;
-    const timer = setTimeout(
-      () => void navigator.serviceWorker.register('/sw.js').catch(() => undefined),
-      PRECACHE_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [canStore]);
-  return canStore ? children : <StorageRefused />;
-}
+export const Providers = ({ children }: { children: ReactNode }): ReactNode => (
+  <SafeAreaProvider initialMetrics={UNMEASURED}>
+    {isSecureContext && navigator.cookieEnabled ? children : <StorageRefused />}
+  </SafeAreaProvider>
+);

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
@@ -14,7 +15,8 @@ import { radius, space, themed, useIsDesktop } from '../../ui/theme';
 import { LanguageChoice } from './LanguageChoice';
 import { SignInForm } from './SignInForm';
 
-export function SignInScreen(): ReactNode {
+/** `onOpen` leads to the screens that need no account. */
+export function SignInScreen({ onOpen = router.navigate }: { onOpen?: (href: string) => void }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const isDesktop = useIsDesktop();
@@ -31,8 +33,14 @@ export function SignInScreen(): ReactNode {
         <SignInForm />
         <Divider />
         <Columns>
-          <Button compact variant="secondary" icon={SquareParking} label={t`Find my car`} href="/parking" />
-          <Button compact variant="dangerSoft" icon={Siren} label={t`SOS`} href="/sos" />
+          <Button
+            compact
+            variant="secondary"
+            icon={SquareParking}
+            label={t`Find my car`}
+            onPress={() => onOpen('/parking')}
+          />
+          <Button compact variant="dangerSoft" icon={Siren} label={t`SOS`} onPress={() => onOpen('/sos')} />
         </Columns>
         <Stack align="center">
           <LanguageChoice />

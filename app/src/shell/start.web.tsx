@@ -1,0 +1,64 @@
+// The website comes in two parts: the sign-in, which a first visit waits for, and all the rest, which then opens
+// every screen with no further request.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { SignInScreen } from '../features/account/SignInScreen';
+import { isOpenInAnotherTab } from '../platform/browserTabs';
+import { useSession } from '../platform/session';
+import { openSql } from '../store/openSql';
+import { ErrorState, Loading } from '../ui/states';
+import { AppFrame } from './AppFrame';
+
+// Leaves the network to the sign-in's fonts first.
+const PREFETCH_AFTER_MS = 500;
+
+async function loadRouter(): Promise<ComponentType> {
+  const { Router } = await import('./Router.web');
+  // Only now, so that storing the whole site does not compete with what the user is waiting for.
+  if (!__DEV__ && 'serviceWorker' in navigator) navigator.serviceWorker.register('/sw.js').catch(() => undefined);
+  return Router;
+}
+
+const isReturning = useSession.getState() !== null;
+if (isReturning && !isOpenInAnotherTab()) {
+  // The database starts on its own thread while the screens load. Whoever needs either reports its failure.
+  void Promise.allSettled([openSql('garage'), loadRouter()]);
+}
+
+function Website(): ReactNode {
+  const [loaded, setLoaded] = useState<{ Router?: ComponentType; error?: unknown }>({});
+  const [path, setPath] = useState(location.pathname);
+  const isAtFrontDoor = useSession((session) => session === null) && !isReturning && path === '/';
+
+  useEffect(() => {
+    const load = (): void =>
+      void loadRouter().then(
+        (Router) => setLoaded({ Router }),
+        (error: unknown) => setLoaded({ error }),
+      );
+    if (!isAtFrontDoor) return load();
+    const timer = setTimeout(load, PREFETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isAtFrontDoor]);
+
+  function enterAt(href: string): void {
+    history.replaceState(null, '', href);
+    setPath(href);
+  }
+
+  if (loaded.Router && !isAtFrontDoor) return <loaded.Router />;
+  return (
+    <AppFrame>
+      {isAtFrontDoor ? (
+        <SignInScreen onOpen={enterAt} />
+      ) : loaded.error ? (
+        <ErrorState error={loaded.error} onRetry={() => location.reload()} />
+      ) : (
+        <Loading />
+      )}
+    </AppFrame>
+  );
+}
+
+registerRootComponent(Website);
