@@ -39,3 +39,11 @@ test('totals go by category and month, and currencies stay apart', () => {
 test('costs are spread over the distance that the records cover', () => {
   expect(recordedDistanceKm(records)).toBe(600);
 });
+
+test('a gap in the records does not make driving look cheaper', () => {
+  const fuelLogs = [0, 500, 1000, 1500, 9000, 9500].map((odometerKm, index) => ({
+    odometerKm,
+    date: `2026-0${index + 1}-01`,
+  }));
+  expect(recordedDistanceKm(vehicleWith({ fuelLogs }))).toBe(2000);
+});

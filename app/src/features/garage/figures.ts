@@ -18,14 +18,15 @@ function once<Result, Extra extends [] | [string]>(
   };
 }
 
+const fuel = once(fuelHistory);
 const ledger = once(costLedger);
 
 /** What is derived from a vehicle's records, worked out once per change and shared by every screen. */
 export const figures = {
   odometer: once(odometerOf),
-  fuel: once(fuelHistory),
+  fuel,
   due: once(dueItems),
-  distanceKm: once(recordedDistanceKm),
+  distanceKm: once((records) => recordedDistanceKm(records, fuel(records))),
   ledger,
   spending: once((records) => spendingByCurrency(ledger(records))),
   /** The currency that a new record starts with. */
