@@ -22,11 +22,11 @@ async function witnessArrivals(db) {
     create function note_arrivals() returns trigger language plpgsql as $$ begin
       insert into arrivals (id, field, value)
       select new.id, key, value from jsonb_each_text(to_jsonb(new))
-      where value like 'write-%' and value is distinct from to_jsonb(old) ->> key;
+      where key = any(tg_argv) and value is distinct from to_jsonb(old) ->> key;
       return new;
     end $$`.execute(db);
-  for (const table of Object.keys(WRITTEN_FIELDS)) {
-    await sql`create trigger witness after insert or update on ${sql.table(table)} for each row execute function note_arrivals()`.execute(
+  for (const [table, fields] of Object.entries(WRITTEN_FIELDS)) {
+    await sql`create trigger witness after insert or update on ${sql.table(table)} for each row execute function note_arrivals(${sql.raw(fields.join())})`.execute(
       db,
     );
   }
@@ -36,7 +36,7 @@ async function witnessArrivals(db) {
 export async function createWorld(server, seed) {
   const random = seededRandom(seed);
   const pick = (items) => items[Math.floor(random() * items.length)];
-  const world = { devices: [], writes: [], deletedIds: new Set(), isNetworkFlaky: true };
+  const world = { devices: [], writes: [], deletedIds: new Set(), lostWithDatabase: new Set(), isNetworkFlaky: true };
   await witnessArrivals(server.db);
 
   const flakyNetwork = (luck) => async (send) => {
@@ -112,6 +112,14 @@ export async function createWorld(server, seed) {
   const eitherWayRound = () => (random() < 0.5 ? owners : owners.toReversed());
   let restore;
 
+  // A car that was handed on, and not yet pulled by its new owner, exists only in the database that is about to be lost.
+  async function noteWhatNoDeviceHolds() {
+    const held = (await Promise.all(world.devices.map((device) => device.rows()))).flat();
+    const heldValues = new Set(held.flatMap(({ row }) => Object.values(row)));
+    const { rows } = await sql`update arrivals set era = era - 1 returning value, era`.execute(server.db);
+    for (const { value, era } of rows) if (era === -1 && !heldValues.has(value)) world.lostWithDatabase.add(value);
+  }
+
   const events = {
     addVehicle: [3, (device) => write(device, newRecord('vehicles'), true)],
     addRecord: [16, withRow((device, table, row) => addChild(device, vehicleIdOf(table, row)))],
@@ -150,7 +158,7 @@ export async function createWorld(server, seed) {
       0.7,
       async () => {
         await world.settle();
-        if (restore) await sql`update arrivals set era = era - 1`.execute(server.db);
+        if (restore) await noteWhatNoDeviceHolds();
         restore = await (restore ? restore() : backUp(server));
       },
     ],

@@ -3,7 +3,8 @@ import { recordSchemas } from '@garage/core/garage/records';
 import { TABLES, type AnyRow, type Table } from '@garage/core/garage/tables';
 import type { Platform } from '../../platform/platform.ts';
 import { assertNotRestored, beginCommits, type Commit } from './commits.ts';
-import { ownedRows } from './reads.ts';
+import { anyOf, ownedRows } from './reads.ts';
+import { synced } from './tables.ts';
 import { deleteRows, insertRows, restampRow, updateRow } from './writes.ts';
 
 interface Batch {
@@ -86,7 +87,15 @@ async function applyCreates(commit: Commit, table: Table, rows: AnyRow[]): Promi
   const parents = await ownedRows(commit.trx, commit.ownerId, 'vehicles', parentIds);
   const hasParent = (row: AnyRow): boolean => table === 'vehicles' || parents.some(({ id }) => id === row.vehicleId);
 
-  const inserted = await insertRows(commit, table, rows.filter(hasParent), 'owner');
+  // Inserting another owner's id would wait for their write to it, and two such pushes could deadlock.
+  const inUse = await synced(commit.trx)
+    .selectFrom(table)
+    .select('id')
+    .where('id', '=', anyOf(rows.map(({ id }) => id)))
+    .execute();
+  const insertable = rows.filter((row) => hasParent(row) && !inUse.some(({ id }) => id === row.id));
+
+  const inserted = await insertRows(commit, table, insertable, 'owner');
   return rows
     .filter(({ id }) => !inserted.has(id))
     .map((row) => ({ table, id: row.id, reason: hasParent(row) ? 'gone' : 'parent_gone' }));
