@@ -16,7 +16,7 @@ function phone(platform) {
     {
       caller: options.caller,
       configFile: fromRoot('app/babel.config.js'),
-      plugins: ['@babel/plugin-transform-dynamic-import'],
+      overrides: [{ test: fromRoot('app/src'), plugins: ['@babel/plugin-transform-dynamic-import'] }],
     },
   ];
   const [ignoredPackages, ...alsoIgnored] = preset.transformIgnorePatterns;
