@@ -19,7 +19,7 @@ function phone(platform) {
       overrides: [{ test: fromRoot('app/src'), plugins: ['@babel/plugin-transform-dynamic-import'] }],
     },
   ];
-  const [ignoredPackages, ...alsoIgnored] = preset.transformIgnorePatterns;
+  const [ignoredPackages, ...alsoIgnored, fromRoot('server/')] = preset.transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
