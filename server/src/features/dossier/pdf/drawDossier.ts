@@ -6,7 +6,8 @@ import type { Language } from '@garage/core/measures/languages';
 import { drawChart } from './chart.ts';
 import { joined } from './facts.ts';
 import { drawFindings } from './findings.ts';
-import { COLUMN_WIDTH, finishPdf, heading, INK, PAGE, rule, startPdf, write, type Pdf } from './paper.ts';
+import { closePages } from './footers.ts';
+import { COLUMN_WIDTH, finishPdf, heading, INK, PAGE, startPdf, write, type Pdf } from './paper.ts';
 import { drawSummary } from './summary.ts';
 import { drawTimeline } from './timeline.ts';
 import { wordingFor, type Wording } from './wording.ts';
@@ -33,13 +34,17 @@ export default function drawDossier({
   const wording = wordingFor(language, vehicle.distanceUnit);
   const { i18n } = wording;
   const pdf = startPdf(joined(vehicleName(vehicle), i18n._('History dossier')), language);
+  const footer = {
+    vehicle: joined(vehicleName(vehicle), vehicle.vin || vehicle.chassisNumber || vehicle.plate),
+    today,
+  };
 
   let y = drawSummary(pdf, dossier, photoPath, wording);
   y = drawFindings(pdf, dossier, y, wording);
   y = drawChart(pdf, dossier, y, wording);
   y = introduceTimeline(pdf, shown, y, wording);
-  drawTimeline(pdf, dossier.entries, y, wording);
-  drawFooters(pdf, joined(vehicleName(vehicle), vehicle.vin || vehicle.chassisNumber || vehicle.plate), today, wording);
+  drawTimeline(pdf, dossier.entries, y, wording, () => closePages(pdf, footer, wording));
+  closePages(pdf, { ...footer, isEnd: true }, wording);
   return finishPdf(pdf);
 }
 
@@ -54,16 +59,4 @@ function introduceTimeline(pdf: Pdf, { showsNotes, showsCosts }: Disclosure, y: 
   const top = heading(pdf, i18n._('Timeline'), y, 80);
   const smallPrint = { size: 8.5, color: INK.muted, width: COLUMN_WIDTH };
   return write(pdf, sentences.filter(Boolean).join(' '), PAGE.left, top, smallPrint) + 8;
-}
-
-function drawFooters(pdf: Pdf, vehicle: string, today: Day, { i18n, day }: Wording): void {
-  const { count } = pdf.bufferedPageRange();
-  const lettering = { size: 8, color: INK.muted, width: COLUMN_WIDTH / 2, lines: 1 };
-  for (let page = 1; page <= count; page++) {
-    const place = joined(day(today), i18n._('Page {page} of {count}', { page, count }));
-    pdf.switchToPage(page - 1);
-    rule(pdf, PAGE.bottom + 16);
-    write(pdf, vehicle, PAGE.left, PAGE.bottom + 24, { ...lettering, width: COLUMN_WIDTH * 0.68 });
-    write(pdf, place, PAGE.width / 2, PAGE.bottom + 24, { ...lettering, align: 'right' });
-  }
 }

@@ -80,8 +80,9 @@ export function fitted(pdf: Pdf, text: string, lettering: Lettering, height = le
 }
 
 /** Where a block of that height can start: at `y`, or at the top of a new page. */
-export function roomFor(pdf: Pdf, y: number, height: number): number {
+export function roomFor(pdf: Pdf, y: number, height: number, beforeNewPage?: () => void): number {
   if (y + height <= PAGE.bottom) return y;
+  beforeNewPage?.();
   pdf.addPage();
   return PAGE.top;
 }

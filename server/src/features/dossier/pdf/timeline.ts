@@ -16,12 +16,24 @@ const PROVENANCE = { ...BODY, size: 8, color: INK.muted };
 const CONFIRMED = { ...PROVENANCE, color: INK.success, bold: true };
 
 /** Every entry in full, over as many pages as that takes. */
-export function drawTimeline(pdf: Pdf, entries: DossierEntry[], top: number, wording: Wording): void {
+export function drawTimeline(
+  pdf: Pdf,
+  entries: DossierEntry[],
+  top: number,
+  wording: Wording,
+  beforeNewPage: () => void,
+): void {
   let y = top;
-  for (const entry of entries) y = drawEntry(pdf, entry, y, wording);
+  for (const entry of entries) y = drawEntry(pdf, entry, y, wording, beforeNewPage);
 }
 
-function drawEntry(pdf: Pdf, entry: DossierEntry, from: number, { i18n, day, money, odometer }: Wording): number {
+function drawEntry(
+  pdf: Pdf,
+  entry: DossierEntry,
+  from: number,
+  { i18n, day, money, odometer }: Wording,
+  beforeNewPage: () => void,
+): number {
   const { source, receivedOn, editedOn, odometerKm, cost, notes } = entry;
   const label = ENTRY_LABELS[entry.category ?? entry.kind](i18n);
   const title = entry.title || label;
@@ -39,7 +51,7 @@ function drawEntry(pdf: Pdf, entry: DossierEntry, from: number, { i18n, day, mon
 
   // Only the notes may run over to another page.
   const height = lines.reduce((sum, { text, lettering }) => sum + heightOf(pdf, text, lettering), PADDING);
-  const top = roomFor(pdf, from, height + (notes ? FIRST_LINES_OF_NOTES : 0)) + PADDING;
+  const top = roomFor(pdf, from, height + (notes ? FIRST_LINES_OF_NOTES : 0), beforeNewPage) + PADDING;
   rule(pdf, top - PADDING);
   const underDate = write(pdf, day(entry.date), PAGE.left, top + 1, SIDE);
   if (odometerKm !== null)
