@@ -13,6 +13,7 @@ const publicLink = disclosure.extend({ url: z.string() });
 export type PublicLink = z.infer<typeof publicLink>;
 
 export const dossierErrors = defineErrors({
+  dossier_too_long: [413, 'The history is too long for one PDF.'],
   no_public_link: [409, 'Publish the dossier first: the sheet carries its link.'],
 });
 

@@ -13,6 +13,7 @@ import { sendEverything, sendingTexts } from '../transfer/sendEverything';
 
 export const pdfTexts: ErrorTexts<typeof dossierErrors> = {
   ...sendingTexts,
+  dossier_too_long: msg`This history is too long for one PDF. Leave out the notes, or use the public link.`,
   no_public_link: msg`The sheet carries the public link. Create the link first.`,
 };
 

@@ -16,7 +16,7 @@ import { VehiclePhoto } from '../garage/vehicles/VehiclePhoto';
 
 const SHOWN_AT_FIRST = 5;
 
-export default function SharedGarageSection({ shareId, owner: { username }, vehicles }: SharedGarage): ReactNode {
+export function SharedGarageSection({ shareId, owner: { username }, vehicles }: SharedGarage): ReactNode {
   const { t } = useLingui();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const ending = useApiMutation(endShare, { refreshes: [listSharedGarages] });

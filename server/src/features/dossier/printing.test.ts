@@ -76,3 +76,9 @@ test('a note with no space in it is printed whole', async () => {
   const { print } = await carWith({ serviceRecords: [{ notes: 'ж'.repeat(10_000) }] });
   expect((await print(downloadDossier)).join('').match(/ж/g)).toHaveLength(10_000);
 });
+
+test('more than a million characters of notes are refused, and the dossier still prints without them', async () => {
+  const { print } = await carWith({ serviceRecords: Array(101).fill({ notes: 'x'.repeat(10_000) }) });
+  expect(await outcomeOf(print(downloadDossier))).toBe('dossier_too_long');
+  expect(await outcomeOf(print(downloadDossier, { notes: 'hide' }))).toBe('ok');
+});

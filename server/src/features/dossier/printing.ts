@@ -1,6 +1,7 @@
 import { dossierErrors } from '@garage/core/dossier/contracts';
 import { attestedDay } from '@garage/core/dossier/provenance';
 import type { Disclosure } from '@garage/core/dossier/schemas';
+import type { VehicleRecords } from '@garage/core/garage/tables';
 import type { Language } from '@garage/core/measures/languages';
 import { MINUTE_MS } from '@garage/core/measures/time';
 import { spend, type Cap } from '../../platform/caps.ts';
@@ -15,6 +16,15 @@ import { publicLinkOf } from './publicLinks.ts';
 
 // All users' PDFs are drawn on one thread, in turn.
 const PDFS: Cap = { name: 'pdfs', limit: 30, windowMs: 10 * MINUTE_MS };
+const MOST_PRINTED = { entries: 10_000, charactersOfNotes: 1_000_000 };
+
+function assertPrintable({ serviceRecords, parts, modifications, costs }: VehicleRecords, shown: Disclosure): void {
+  const entries = [...serviceRecords, ...parts, ...modifications, ...(shown.showsCosts ? costs : [])];
+  const characters = shown.showsNotes ? entries.reduce((sum, { notes }) => sum + notes.length, 0) : 0;
+  if (entries.length > MOST_PRINTED.entries || characters > MOST_PRINTED.charactersOfNotes) {
+    throw dossierErrors.dossier_too_long();
+  }
+}
 
 interface Order {
   userId: string;
@@ -32,6 +42,7 @@ export async function printDossier(
   const { storedPhotoId, ...evidence } = await inSnapshot(db, async (snapshot) =>
     evidenceOf(snapshot, (await viewableVehicle(snapshot, userId, vehicleId)).vehicle),
   );
+  assertPrintable(evidence.records, shown);
   return inWorker<typeof drawDossier>(new URL('pdf/drawDossier.ts', import.meta.url), {
     ...evidence,
     shown,

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { Platform, Share } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { Button, IconButton } from '../../../ui/Button';
-import { Card, Columns, Row } from '../../../ui/layout';
+import { Card, Columns, Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { toast, toastError } from '../../../ui/toast';
 
@@ -23,9 +23,11 @@ export function LinkCard({ url }: { url: string }): ReactNode {
     <Card>
       <Badge tone="success" label={t`Anyone with the link can read the dossier`} />
       <Row>
-        <Text variant="label" selectable grow>
-          {url}
-        </Text>
+        <Stack grow>
+          <Text variant="label" selectable>
+            {url}
+          </Text>
+        </Stack>
         {Platform.OS !== 'web' && (
           <IconButton
             icon={Share2}

@@ -40,9 +40,9 @@ export function EntryRow({ entry, unit }: { entry: DossierEntry; unit: DistanceU
       <IconTile icon={ENTRY_KINDS[kind].icon} tone={SOURCES[source].tone} />
       <Stack gap="xs" grow>
         <Row align="flex-start">
-          <Text variant="strong" grow>
-            {title || label}
-          </Text>
+          <Stack grow>
+            <Text variant="strong">{title || label}</Text>
+          </Stack>
           {!isDesktop && price}
         </Row>
         {particulars ? (

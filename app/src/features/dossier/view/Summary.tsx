@@ -54,7 +54,7 @@ export function Summary({ dossier, photo }: { dossier: Dossier; photo: ReactNode
       </Columns>
       <Columns>
         <Stat label={t`Fill-ups`} value={format.number(counts.fillUps)} />
-        {spent ? <Stat label={t`Spent on service and parts`} value={spent} /> : null}
+        {spent ? <Stat label={t`Spent on upkeep`} value={spent} /> : null}
       </Columns>
     </Card>
   );

@@ -33,7 +33,6 @@ export function drawSummary(pdf: Pdf, dossier: Dossier, photoPath: string | unde
     [i18n._('On record since'), recordedSince ? day(recordedSince) : '—'],
     [i18n._('Fill-ups'), number(counts.fillUps)],
   ];
-  if (upkeep.length > 0)
-    more.push([i18n._('Spent on service and parts'), joined(...upkeep.map((sum) => money(sum, 0)))]);
+  if (upkeep.length > 0) more.push([i18n._('Spent on upkeep'), joined(...upkeep.map((sum) => money(sum, 0)))]);
   return drawFacts(pdf, more, drawFacts(pdf, main, BAND_HEIGHT + 20) + 8);
 }
