@@ -39,11 +39,11 @@ export function EntryRow({ entry, unit }: { entry: DossierEntry; unit: DistanceU
       )}
       <IconTile icon={ENTRY_KINDS[kind].icon} tone={SOURCES[source].tone} />
       <Stack gap="xs" grow>
-        <Row align="flex-start">
-          <Stack grow>
-            <Text variant="strong">{title || label}</Text>
-          </Stack>
-          {!isDesktop && price}
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="strong" style={styles.title}>
+            {title || label}
+          </Text>
+          {!isDesktop && cost && price}
         </Row>
         {particulars ? (
           <Text variant="caption" color="muted">
@@ -89,6 +89,7 @@ function Provenance({ source, receivedOn, editedOn }: DossierEntry): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  title: { maxWidth: '100%' },
   side: { width: 104 },
   column: { width: '24%' },
   inline: { columnGap: space.sm },
