@@ -71,7 +71,7 @@ test('a dropped file with unknown columns goes into an existing vehicle, whose a
   await addVehicle(owner);
   const page = await open(owner, { path: '/import', viewport: DESKTOP });
   await drop(page, 'tankkaus.csv', Buffer.from('Päivä;Määrä;Hinta\n5.1.2026;40;150'));
-  await select(page, 'Määrä', 'Quantity of fuel');
+  await select(page, 'Määrä', 'Quantity');
   await select(page, 'Hinta', 'Total paid');
   await expect(stat(page, 'Spent on fuel')).toContainText('150.00');
   await select(page, 'Import into', '2015 Toyota Camry');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DISTANCE_UNITS, VOLUME_UNITS } from '../measures/units.ts';
+import { CONSUMPTION_UNITS, DISTANCE_UNITS, VOLUME_UNITS } from '../measures/units.ts';
 import { COLUMN_ROLES, importOptions } from './options.ts';
 
 export const formatName = z.enum([
@@ -28,6 +28,7 @@ const vehiclePreview = z.object({
   newRecords: z.number(),
   distanceUnit: z.enum(DISTANCE_UNITS),
   volumeUnit: z.enum(VOLUME_UNITS),
+  consumptionUnit: z.enum(CONSUMPTION_UNITS),
   // These cover the fill-ups alone.
   fills: z.number(),
   partialFills: z.number(),

@@ -16,7 +16,7 @@ const ROLE_LABELS: Record<ColumnRole | 'none', MessageDescriptor> = {
   none: msg`Not imported`,
   date: msg`Date`,
   odometer: msg`Odometer`,
-  quantity: msg`Quantity of fuel`,
+  quantity: msg`Quantity`,
   total: msg`Total paid`,
   unitPrice: msg`Unit price`,
   currency: msg`Currency`,

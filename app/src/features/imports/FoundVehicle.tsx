@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { VehiclePreview } from '@garage/core/imports/preview';
 import type { Money } from '@garage/core/measures/money';
-import { fromLitres } from '@garage/core/measures/units';
+import { convertConsumption, fromLitres } from '@garage/core/measures/units';
 import { format } from '../../ui/format';
 import { Card, Divider, Row, Section, Stack } from '../../ui/layout';
 import { Stat } from '../../ui/Stat';
@@ -27,6 +27,7 @@ export function FoundVehicle({ review, found }: { review: Review; found: Vehicle
     averageLPer100Km,
   } = found;
   const volumeName = { l: t`L`, us_gal: t`US gal`, uk_gal: t`UK gal` }[volumeUnit];
+  const consumptionName = found.consumptionUnit === 'l_100km' ? t`L/100 km` : t`mpg`;
   const counts = [
     [t`Fill-ups`, found.fills],
     [t`Services`, found.services],
@@ -42,7 +43,11 @@ export function FoundVehicle({ review, found }: { review: Review; found: Vehicle
         `${format.odometer(lowestOdometerKm, distanceUnit)} – ${format.odometer(highestOdometerKm, distanceUnit)}`,
     ],
     [t`Fuel bought`, litres > 0 && `${format.number(fromLitres(litres, volumeUnit), 0, 2)} ${volumeName}`],
-    [t`Average consumption`, averageLPer100Km !== null && `${format.number(averageLPer100Km, 1)} ${t`L/100 km`}`],
+    [
+      t`Average consumption`,
+      averageLPer100Km !== null &&
+        `${format.number(convertConsumption(averageLPer100Km, found.consumptionUnit), 1)} ${consumptionName}`,
+    ],
     [t`Spent on fuel`, totalsText(found.fuelSpent)],
     [t`Spent on service`, totalsText(found.servicesSpent)],
     [t`Other costs`, totalsText(found.costsSpent)],

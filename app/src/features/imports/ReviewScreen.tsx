@@ -14,6 +14,7 @@ import { Columns, Row, RowGroup, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { useIsDesktop } from '../../ui/theme';
 import { ColumnMapping } from './ColumnMapping';
 import { FoundVehicle } from './FoundVehicle';
 import { ImportBar } from './ImportBar';
@@ -89,24 +90,25 @@ export function ReviewScreen({
   );
 }
 
-const Findings = ({ review, preview }: { review: Review; preview: Preview }): ReactNode => (
-  <>
+function Findings(props: { review: Review; preview: Preview }): ReactNode {
+  const { review, preview } = props;
+  const isDesktop = useIsDesktop();
+  const hasQuestions = [...preview.questions, ...preview.answered].some(({ option }) => option !== 'vehicles');
+  const vehicles = preview.vehicles.map((vehicle) => (
+    <FoundVehicle key={vehicle.key} review={review} found={vehicle} />
+  ));
+  return (
     <Columns stackOnPhone>
-      {[...preview.questions, ...preview.answered].some(({ option }) => option !== 'vehicles') && (
-        <Questions review={review} preview={preview} />
-      )}
       <Stack gap="lg">
-        {preview.vehicles.map((vehicle) => (
-          <FoundVehicle key={vehicle.key} review={review} found={vehicle} />
-        ))}
+        {hasQuestions && <Questions {...props} />}
+        {!isDesktop && vehicles}
+        <ProblemList preview={preview} />
+        {preview.tables.length > 0 && <ColumnMapping {...props} />}
       </Stack>
+      {isDesktop && <Stack gap="lg">{vehicles}</Stack>}
     </Columns>
-    <Columns stackOnPhone>
-      <ProblemList preview={preview} />
-      {preview.tables.length > 0 && <ColumnMapping review={review} preview={preview} />}
-    </Columns>
-  </>
-);
+  );
+}
 
 function Imported({ done, onClose }: { done: PastImport; onClose: () => void }): ReactNode {
   const { t } = useLingui();

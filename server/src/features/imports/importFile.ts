@@ -1,5 +1,4 @@
 import { errors, hasCode } from '@garage/core/api/errors';
-import type { AnyRow } from '@garage/core/garage/tables';
 import { importErrors, type PastImport } from '@garage/core/imports/contracts';
 import { violates, type Database } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -7,6 +6,7 @@ import { beginCommits, type Commit } from '../garage/commits.ts';
 import { insertRows } from '../garage/writes.ts';
 import { withStoredAttachments, type StoredAttachment } from './attachments.ts';
 import { findImport } from './history.ts';
+import { unpackBatch } from './plan/batches.ts';
 import type { Plan } from './plan/planImport.ts';
 import { planFor } from './planning.ts';
 import type { UploadedFile } from './upload.ts';
@@ -76,8 +76,9 @@ async function lastCommit(db: Database, ownerId: string, before = Number.MAX_SAF
 }
 
 async function writePlan(commit: Commit, importId: string, plan: Plan, attachments: StoredAttachment[]): Promise<void> {
-  for (const { rowsJson, ...batch } of plan.batches) {
-    await insertRows(commit, batch.tableName, JSON.parse(rowsJson) as AnyRow[], 'import');
+  for (const packed of plan.batches) {
+    const { rows, ...batch } = unpackBatch(packed);
+    await insertRows(commit, batch.tableName, rows, 'import');
     await commit.trx
       .insertInto('importBatches')
       .values({ ...batch, importId })

@@ -9,7 +9,7 @@ import { DateField } from '../../../ui/form/DateField';
 import { Columns } from '../../../ui/layout';
 import { optionsOf } from '../../../ui/options';
 
-const PERIODS = { quarter: msg`3 months`, year: msg`12 months`, all: msg`All time`, custom: msg`Dates` };
+const PERIODS = { quarter: msg`3 months`, year: msg`1 year`, all: msg`All time`, custom: msg`Dates` };
 const EARLIEST = '1900-01-01';
 
 /** The chosen period, and the controls that choose it. */

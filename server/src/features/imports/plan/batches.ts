@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { inChunksOf } from '@garage/core/api/chunks';
 import { derivedId } from '@garage/core/api/ids';
+import type { AnyRow } from '@garage/core/garage/tables';
 import type { DraftRecord } from '../reading/drafts.ts';
 import type { ImportBatch } from '../tables.ts';
 import { newVehicleFields } from './newVehicle.ts';
@@ -14,12 +16,18 @@ export interface Attachment {
 }
 
 export interface Writes {
-  /** Parents first. Rows cross between threads as text, so that the server's thread unpacks one batch at a time. */
-  batches: (ImportBatch & { rowsJson: string })[];
+  /** Parents first. They cross between threads packed, so that the server's thread holds one batch's rows at a time. */
+  batches: Uint8Array[];
   attachments: Attachment[];
 }
 
+type Batch = ImportBatch & { rows: AnyRow[] };
+
 const ROWS_PER_BATCH = 1000;
+
+const packBatch = (batch: Batch): Uint8Array => deflateRawSync(JSON.stringify(batch), { level: 1 });
+
+export const unpackBatch = (packed: Uint8Array): Batch => JSON.parse(inflateRawSync(packed).toString()) as Batch;
 
 /** Every id is new, since one that an undo deleted is never accepted again. */
 export function writesOf(targets: Target[]): Writes {
@@ -31,14 +39,8 @@ export function writesOf(targets: Target[]): Writes {
       writes.attachments.push({ id, vehicleId, path });
       return id;
     };
-    const add = (tableName: ImportBatch['tableName'], rows: { id: string }[], fingerprints: string[]): void => {
-      writes.batches.push({
-        vehicleId,
-        tableName,
-        ids: rows.map(({ id }) => id),
-        fingerprints,
-        rowsJson: JSON.stringify(rows),
-      });
+    const add = (tableName: ImportBatch['tableName'], rows: AnyRow[], fingerprints: string[]): void => {
+      writes.batches.push(packBatch({ vehicleId, tableName, ids: rows.map(({ id }) => id), fingerprints, rows }));
     };
 
     if (!existing) {

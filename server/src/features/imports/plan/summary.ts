@@ -48,6 +48,7 @@ export function summaryOf({ draft, existing, fresh }: Target, history: History):
     newRecords: fresh.length,
     distanceUnit: vehicle.distanceUnit,
     volumeUnit: vehicle.volumeUnit,
+    consumptionUnit: vehicle.consumptionUnit,
     fills: fuelLogs.length,
     partialFills: fuelLogs.filter(({ fullTank }) => !fullTank).length,
     litres: roundTo(
