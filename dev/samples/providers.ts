@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { bookVisit, completeVisit, confirmVisit, rateVisit } from '@garage/core/booking/contracts';
 import { addDays } from '@garage/core/measures/days';
+import { instantAfter, MINUTE_MS } from '@garage/core/measures/time';
 import { claimListing, getProvider, updateListing } from '@garage/core/providers/contracts';
 import { ALL_DAY, everyDay } from '@garage/core/providers/hours';
 import type { ProviderPage } from '@garage/core/providers/listing';
@@ -66,6 +67,13 @@ export async function loadProviderSamples({ context, owner, provider }: Demo): P
     body: { title: 'Tyre change', odometerKm: null, costMinor: 6000, currency: 'GEL', notes: 'All four balanced.' },
   });
   await owner.call(rateVisit, { params: done, body: { stars: 5 } });
+  // Nobody can book the past, so the finished visit is moved there.
+  const lastFullHour = new Date(context.clock.now().setUTCMinutes(0, 0, 0));
+  await context.db
+    .updateTable('appointments')
+    .set({ slotStart: instantAfter(lastFullHour, -45 * MINUTE_MS), slotEnd: lastFullHour.toISOString() })
+    .where('id', '=', done.appointmentId)
+    .execute();
 
   await provider.call(confirmVisit, { params: await request('Oil change', 0, 2) });
   await request('Computer diagnostics', -1, 4, 'The engine light comes on when the car is cold.');

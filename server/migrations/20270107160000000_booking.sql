@@ -1,7 +1,7 @@
 -- The service and the vehicle are copied in, so that a visit reads the same after either is changed or gone.
 create table appointments (
   id uuid primary key,
-  provider_id uuid not null references providers on delete cascade,
+  provider_id uuid not null references providers,
   user_id uuid references profiles on delete set null,
   vehicle_id uuid references vehicles on delete set null,
   vehicle_name text not null,

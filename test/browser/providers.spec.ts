@@ -17,7 +17,7 @@ test('acceptance 8: in another country, fuel prices are not available', async ({
   await button(withoutLocation, 'Choose a town').click();
   await fill(withoutLocation, { Town: 'ბათ' });
   await button(withoutLocation, 'Batumi').click();
-  await expect(link(withoutLocation, /₾/).first()).toContainText(/Batumi.*ago.*Sample.*3\.75/);
+  await expect(link(withoutLocation, /₾/).first()).toContainText(/Batumi.*ago.*3\.75.*Sample/);
   await withoutLocation.getByRole('tab', { name: 'Premium' }).click();
   await expect(stat(withoutLocation, 'Lowest nearby')).toContainText('4.09');
 });

@@ -5,7 +5,10 @@ import type { Platform } from '../../platform/platform.ts';
 import { personNamed } from '../account/profiles.ts';
 import { approveClaim, rejectClaim, subjectOf } from './claims.ts';
 import { addImportCommands } from './importing/commands.ts';
+import { removeListing } from './listings.ts';
 import { membersOf, removeMember } from './members.ts';
+
+const LISTING_ID = "the id in the address of the listing's page";
 
 function anId(typed: string): string {
   if (!id.safeParse(typed).success) throw new InvalidArgumentError('That is not an id.');
@@ -62,10 +65,20 @@ export function addProviderCommands(commands: Commands): void {
       await run((platform) => rejectClaim(platform, claimId, reason));
       console.log('Rejected.');
     });
-  claims
+
+  const listings = program.command('listings').description('tend the published listings');
+  listings
+    .command('remove')
+    .description('delete a listing that has no members and no visits')
+    .argument('<listing>', LISTING_ID, anId)
+    .action(async (providerId: string) => {
+      await run(({ db }) => removeListing(db, providerId));
+      console.log('Removed.');
+    });
+  listings
     .command('revoke')
     .description('remove a member from a listing')
-    .argument('<listing>', "the id in the address of the listing's page", anId)
+    .argument('<listing>', LISTING_ID, anId)
     .argument('<username>')
     .action((providerId: string, username: string) =>
       run(async ({ db }) => {

@@ -8,7 +8,7 @@ import {
   type ProviderSummary,
 } from '@garage/core/providers/listing';
 import { searchText } from '@garage/core/providers/searchText';
-import type { Database, Transaction } from '../../platform/database.ts';
+import { violates, type Database, type Transaction } from '../../platform/database.ts';
 import { assertMember, membersOf } from './members.ts';
 import { selectSummaries } from './queries.ts';
 
@@ -85,4 +85,18 @@ export const putInCatalog = (db: Database, userId: string, providerId: string, i
 export async function takeFromCatalog(db: Database, userId: string, providerId: string, itemId: string): Promise<void> {
   await assertMember(db, userId, providerId);
   await db.deleteFrom('catalogItems').where('id', '=', itemId).where('providerId', '=', providerId).execute();
+}
+
+/** For a place that has closed. Drivers' past visits are theirs to keep, so a listing that has any stays. */
+export async function removeListing(db: Database, providerId: string): Promise<void> {
+  if ((await membersOf(db, providerId)).length > 0) throw new Error('That listing has members. Revoke them first.');
+  try {
+    await db
+      .deleteFrom('providers')
+      .where('id', '=', providerId)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Error('No listing has that id.'));
+  } catch (error) {
+    throw violates(error, 'appointments_provider_id_fkey') ? new Error('That listing has visits on record.') : error;
+  }
 }

@@ -5,9 +5,11 @@ import { PROVIDER_KINDS } from '@garage/core/providers/listing';
 import { importSampleProviders } from '../../../../dev/samples/providers.ts';
 import { admin } from '../../../../test/support/admin.ts';
 import { outcomeOf, race, serverForTests } from '../../../../test/support/jestServer.ts';
-import { LISTING, TBILISI } from '../../../../test/support/workshop.ts';
+import { LISTING, newCustomer, openWorkshop, TBILISI } from '../../../../test/support/workshop.ts';
 import { approveClaim, rejectClaim } from './claims.ts';
 import { importedId } from './importing/entry.ts';
+import { removeListing } from './listings.ts';
+import { removeMember } from './members.ts';
 
 const server = serverForTests();
 let driver;
@@ -72,7 +74,7 @@ test('an operator sees a claim, approves it, and can revoke it', async () => {
   expect(await user.call(contracts.getMyBusiness)).toMatchObject({ listings: [{ isBookable: true }], claims: [] });
   expect(await again()).toBe('already_claimed');
 
-  await admin(server, 'claims', 'revoke', params.providerId, user.username);
+  await admin(server, 'listings', 'revoke', params.providerId, user.username);
   expect(await user.call(contracts.getProvider, { params })).toMatchObject({ isMine: false, isBookable: false });
 });
 
@@ -88,4 +90,16 @@ test('a proposed listing is not public, and its rejection says why', async () =>
     { id, name: 'Phantom Garage', status: 'rejected', reason: 'Nobody answers the phone' },
   ]);
   await expect(approveClaim(server.context, id)).rejects.toThrow('is waiting');
+});
+
+test('a listing can be removed, unless it has members or visits', async () => {
+  server.clock.set('2027-03-01T05:00:00Z');
+  const [visited, unvisited] = [await openWorkshop(server), await openWorkshop(server)];
+  await (await newCustomer(server)).book(visited, '2027-03-01T08:00:00Z');
+  await expect(removeListing(server.db, unvisited.providerId)).rejects.toThrow('has members');
+
+  for (const { member, providerId } of [visited, unvisited]) await removeMember(server.db, member.id, providerId);
+  await expect(removeListing(server.db, visited.providerId)).rejects.toThrow('has visits');
+  await removeListing(server.db, unvisited.providerId);
+  expect(await outcomeOf(visited.member.call(contracts.getProvider, { params: unvisited }))).toBe('not_found');
 });

@@ -11,10 +11,11 @@ import { searchText } from '@garage/core/providers/searchText';
 import type { Database, Tables } from '../../platform/database.ts';
 import { metresFrom, nearestTo } from '../../platform/nearby.ts';
 
+// Without `offset 0` the planner may read both tables whole, as it takes no account of the outer limit.
 const isBookable = sql<boolean>`(
   providers.hours is not null
-  and exists (select from provider_members where provider_id = providers.id)
-  and exists (select from catalog_items where provider_id = providers.id)
+  and exists (select from provider_members where provider_id = providers.id offset 0)
+  and exists (select from catalog_items where provider_id = providers.id offset 0)
 )`;
 
 export const selectSummaries = (db: Database): SelectQueryBuilder<Tables, 'providers', ProviderSummary> =>

@@ -1,9 +1,10 @@
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { listProviders, MAX_LISTED, MAX_SEARCH_LENGTH } from '@garage/core/providers/contracts';
-import { providerKind, type NearbyProvider } from '@garage/core/providers/listing';
+import { providerKind, type NearbyProvider, type ProviderKind } from '@garage/core/providers/listing';
 import { useApiQuery } from '../../../platform/queries';
 import { Button } from '../../../ui/Button';
 import { Input } from '../../../ui/form/TextField';
@@ -16,13 +17,14 @@ import { EmptyState, Loaded } from '../../../ui/states';
 import { TabStrip } from '../../../ui/TabStrip';
 import { Text } from '../../../ui/Text';
 import { hrefWith, useBookingWish } from '../bookingWish';
-import { KIND_ICONS, KIND_LABELS, providerName } from '../kinds';
+import { KIND_ICONS, providerName } from '../kinds';
 import { ProviderFacts } from '../ProviderFacts';
 import { BesideMap } from './BesideMap';
 import { OriginBar } from './OriginBar';
 import { useOrigin } from './useOrigin';
 
 const PAGE = 25;
+const TABS = { workshop: msg`Workshops`, towing: msg`Towing`, roadside: msg`Roadside`, fuel: msg`Fuel` };
 
 export function ProvidersScreen(): ReactNode {
   const { t } = useLingui();
@@ -38,7 +40,11 @@ export function ProvidersScreen(): ReactNode {
 
   return (
     <Screen title={t`Providers`} back="/map" width="wide" scroll={false}>
-      <TabStrip tabs={optionsOf(KIND_LABELS)} value={kind} onChange={(next) => router.setParams({ kind: next })} />
+      <TabStrip
+        tabs={optionsOf<ProviderKind>(TABS)}
+        value={kind}
+        onChange={(next) => router.setParams({ kind: next })}
+      />
       <BesideMap origin={origin} providers={query.data}>
         <OriginBar origin={origin} />
         <Input

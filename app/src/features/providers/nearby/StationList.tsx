@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { DEFAULT_CURRENCY } from '@garage/core/measures/money';
 import type { PricedStation } from '@garage/core/providers/fuelPrices';
 import { format, joined } from '../../../ui/format';
-import { Card, Columns, Row, RowGroup } from '../../../ui/layout';
+import { Card, Columns, RowGroup, Stack } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Stat } from '../../../ui/Stat';
 import { Text } from '../../../ui/Text';
@@ -33,18 +33,18 @@ export function StationList({ stations }: { stations: PricedStation[] }): ReactN
             title={providerName(station)}
             subtitle={joined(format.metres(station.distanceM), station.address)}
             value={
-              <Text variant="figure" color={station.priceMinor === lowest ? 'accent' : 'text'}>
-                {lari(station.priceMinor)}
-              </Text>
+              <Stack gap="none" align="flex-end">
+                <Text variant="figure" color={station.priceMinor === lowest ? 'accent' : 'text'}>
+                  {lari(station.priceMinor)}
+                </Text>
+                <SampleBadge source={station.source} />
+              </Stack>
             }
             href={`/providers/${station.id}`}
           >
-            <Row gap="sm" wrap>
-              <Text variant="caption" color="muted">
-                {priceAgeText(station)}
-              </Text>
-              <SampleBadge source={station.source} />
-            </Row>
+            <Text variant="caption" color="muted">
+              {priceAgeText(station)}
+            </Text>
           </ListRow>
         ))}
       </RowGroup>

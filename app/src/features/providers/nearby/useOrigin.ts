@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import type { Position } from '@garage/core/measures/geo';
 import { useLocation } from '../../../platform/location/useLocation';
+import { TBILISI } from '../../../platform/map/areas';
 import type { Place } from '../../../platform/map/gazetteer';
 import { remembered } from '../../../platform/remembered';
 
 export type Town = Pick<Place, 'lat' | 'lng' | 'names'>;
 
 const useLastTown = remembered<{ town: Town }>('account', 'lastTown', {
-  town: { lat: 41.694, lng: 44.801, names: { en: 'Tbilisi', ka: 'თბილისი', ru: 'Тбилиси' } },
+  town: { ...TBILISI, names: { en: 'Tbilisi', ka: 'თბილისი', ru: 'Тбилиси' } },
 });
 
 export interface Origin {

@@ -8,6 +8,7 @@ import { Columns, RowGroup, Section, Stack } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { useIsDesktop } from '../../../ui/theme';
 import { hrefWith, useBookingWish } from '../bookingWish';
 import { CatalogRows } from '../CatalogRows';
 import { providerName } from '../kinds';
@@ -24,17 +25,20 @@ export function ProviderScreen(): ReactNode {
 
 function Page({ provider }: { provider: ProviderPage }): ReactNode {
   const { t } = useLingui();
+  const isDesktop = useIsDesktop();
   const wish = useBookingWish();
   const { id, kind, phone, catalog, isBookable, isClaimed, isMine } = provider;
   const canBook = isBookable && !isMine;
   const bookingHref = (serviceId?: string): string => hrefWith(`/providers/${id}/book`, { ...wish, serviceId });
+  const book = canBook && <Button compact={isDesktop} label={t`Book`} icon={CalendarPlus} href={bookingHref()} />;
 
   return (
     <Screen
       title={providerName(provider)}
       back={`/providers?kind=${kind}`}
       width="wide"
-      footer={canBook && <Button label={t`Book`} icon={CalendarPlus} href={bookingHref()} />}
+      actions={isDesktop && book}
+      footer={!isDesktop && book}
     >
       <Columns stackOnPhone>
         <Stack gap="lg">

@@ -72,7 +72,8 @@ test.each([
   'Prices, March;;;\r\n\r\nBRAND;Grade;Price (GEL);Date\r\n;;;\r\n Navtol ;Euro Diesel;4,69 ₾;15.03.27\r\n',
   'date\tprice\tfuel\tchain\n3/15/2027 0:00\t4.690\tევროდიზელი\tNavtol',
   '"brand","grade","price","updated_at"\n"Navtol","euro-diesel","4,69","2027-03-14T20:00:00Z"',
-  'brand,grade,price,date\nNavtol,eurodiesel,GEL 4.69,15 Mar 2027',
+  'brand,grade,price,date\nNavtol,eurodiesel,GEL 4.69,15 Mar 2027 12:00 AM',
+  'brand,grade,price,date\nNavtol,Евродизель,4.69,2027-03-14 9:00 pm +01',
 ])('a price list reads the same however it was saved: %j', (file) => {
   expect(readPriceFile(file, NOW)).toMatchObject({
     rows: [{ brand: 'Navtol', grade: 'euro_diesel', priceMinor: 469, updatedAt: '2027-03-14T20:00:00.000Z' }],

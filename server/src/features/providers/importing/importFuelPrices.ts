@@ -42,7 +42,9 @@ export function importFuelPrices(
 }
 
 const unknownTarget = ({ station, brand }: PriceRow): string =>
-  `No fuel station has the ${station ? 'id' : 'brand'} ${JSON.stringify(station || brand)}`;
+  station || brand
+    ? `No fuel station has the ${station ? 'id' : 'brand'} ${JSON.stringify(station || brand)}`
+    : 'Names neither a brand nor a station';
 
 async function loadTargets(trx: Transaction): Promise<(row: PriceRow) => Target | undefined> {
   const stations = await trx.selectFrom('providers').select(['id', 'brandKey']).where('kind', '=', 'fuel').execute();

@@ -1,12 +1,11 @@
-import { isValid } from 'date-fns/isValid';
-import { parse } from 'date-fns/parse';
-import { dayOf } from '@garage/core/measures/days';
+import type { Day } from '@garage/core/measures/days';
 import { DEFAULT_CURRENCY, toMinor } from '@garage/core/measures/money';
 import type { Instant } from '@garage/core/measures/time';
 import { readNumber } from '@garage/core/measures/typedNumber';
 import { FUEL_GRADES, type FuelGrade } from '@garage/core/providers/fuelPrices';
 import { localMoment } from '@garage/core/providers/localTime';
 import { brandKeyOf } from '@garage/core/providers/searchText';
+import { dateOrderOf, readDay } from '../../imports/cells/dates.ts';
 
 /** Why a row cannot be read. */
 export class BadCell extends Error {
@@ -47,25 +46,26 @@ export function readPrice(cell: string): number {
   return toMinor(read.value, DEFAULT_CURRENCY);
 }
 
-const DAY_PATTERNS = ['yyyy-M-d', 'yyyy/M/d', 'yyyy.M.d', 'yyyyMMdd'].concat(
-  ['d.M.', 'd/M/', 'M/d/', 'd-M-', 'M-d-', 'd MMMM ', 'd-MMMM-', 'MMMM d, '].flatMap((start) => [
-    `${start}yyyy`,
-    `${start}yy`,
-  ]),
-);
-const DAY_AND_TIME = /^(.{1,30}?)(?:[T ](\d?\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-]\d\d:?\d\d)?)?$/;
+const TIME = /(\d?\d):(\d\d(?::\d\d(?:\.\d+)?)?)\s?(?:([AP])M)?\s?(Z|UTC|GMT)?([+-]\d\d)?:?(\d\d)?$/;
 
-/** An empty cell means now. A time with no zone is Georgia's, and a day with no time counts from its start. */
-export function readMoment(cell: string, now: Date): Instant {
-  if (cell === '') return now.toISOString();
-  const [, written = '', time = '00:00', zone] = DAY_AND_TIME.exec(cell) ?? [];
-  const readings = DAY_PATTERNS.map((pattern) => parse(written, pattern, now));
-  const [day, otherDay] = new Set(readings.filter((date) => isValid(date) && date.getFullYear() >= 2000).map(dayOf));
-  if (otherDay) throw new BadCell('date', cell, `could be ${day} or ${otherDay}. Write the one you mean`);
+/** A time with no zone is Georgia's, and a day with no time counts from its start. */
+function momentOn(day: Day, cell: string): number {
+  const [, hour = '0', minutes = '00', half, utc, zoneHours, zoneMinutes = '00'] = TIME.exec(cell.toUpperCase()) ?? [];
+  const hourOfDay = half ? (Number(hour) % 12) + (half === 'P' ? 12 : 0) : hour;
+  const time = `${String(hourOfDay).padStart(2, '0')}:${minutes}`;
+  return (utc ?? zoneHours) ? Date.parse(`${day}T${time}${zoneHours ?? '+00'}:${zoneMinutes}`) : localMoment(day, time);
+}
 
-  const clock = time.replace(/^\d:/, '0$&');
-  const moment = zone ? Date.parse(`${day}T${clock}${zone}`) : localMoment(day ?? '', clock);
-  if (!day || Number.isNaN(moment)) throw new BadCell('date', cell, 'cannot be read. Write it as YYYY-MM-DD');
-  if (moment > now.getTime()) throw new BadCell('date', cell, 'is in the future');
-  return new Date(moment).toISOString();
+/** The whole column settles whether days or months come first. An empty cell means now. */
+export function momentReader(column: string[], now: Date): (cell: string) => Instant {
+  const { likeliest, doubt } = dateOrderOf(column, 'dmy');
+  return (cell) => {
+    if (cell === '') return now.toISOString();
+    const [day, otherDay] = new Set((doubt?.choices ?? [likeliest]).flatMap((order) => readDay(cell, order) ?? []));
+    if (otherDay) throw new BadCell('date', cell, `could be ${day} or ${otherDay}. Write the one you mean`);
+    const moment = day ? momentOn(day, cell) : NaN;
+    if (Number.isNaN(moment)) throw new BadCell('date', cell, 'cannot be read. Write it as YYYY-MM-DD');
+    if (moment > now.getTime()) throw new BadCell('date', cell, 'is in the future');
+    return new Date(moment).toISOString();
+  };
 }

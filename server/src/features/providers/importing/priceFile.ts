@@ -1,7 +1,7 @@
 import { parse, type Info } from 'csv-parse/sync';
 import type { Instant } from '@garage/core/measures/time';
 import type { FuelGrade } from '@garage/core/providers/fuelPrices';
-import { BadCell, readGrade, readMoment, readPrice } from './priceCells.ts';
+import { BadCell, momentReader, readGrade, readPrice } from './priceCells.ts';
 import type { Skipped } from './report.ts';
 
 export interface PriceRow {
@@ -50,28 +50,35 @@ function linesFromHeader(content: string): Line[] {
   return lines.slice(lines.findIndex(({ record }) => isHeader(record)));
 }
 
-function readLine(header: string[], cells: string[], now: Date): Omit<PriceRow, 'row'> {
-  // An unquoted decimal comma splits 3,89 into two cells, and would leave a price of 3.
-  const surplus = cells.slice(header.length).find(Boolean);
-  if (surplus) throw new BadCell('cell', surplus, 'has no column. Put quotes around values that hold the separator');
-  const cell = (column: Column): string =>
-    cells[header.findIndex((heading) => HEADINGS[column].test(heading.trim()))]?.trim() ?? '';
-  return {
-    brand: cell('brand'),
-    station: cell('station'),
-    grade: readGrade(cell('grade')),
-    priceMinor: readPrice(cell('price')),
-    updatedAt: readMoment(cell('date'), now),
-  };
-}
-
 export function readPriceFile(content: string, now: Date): { rows: PriceRow[]; skipped: Skipped[] } {
-  const [header, ...lines] = linesFromHeader(content);
-  const [rows, skipped]: [PriceRow[], Skipped[]] = [[], []];
-  for (const { record, info } of lines) {
-    const row = `line ${info.lines}`;
+  const [first, ...lines] = linesFromHeader(content);
+  const header = first?.record ?? [];
+  const cellOf = ({ record }: Line, column: Column): string =>
+    record[header.findIndex((heading) => HEADINGS[column].test(heading.trim()))]?.trim() ?? '';
+  const readMoment = momentReader(
+    lines.map((line) => cellOf(line, 'date')),
+    now,
+  );
+
+  function readLine(line: Line): Omit<PriceRow, 'row'> {
+    // An unquoted decimal comma splits 3,89 into two cells, and would leave a price of 3.
+    const surplus = line.record.slice(header.length).find(Boolean);
+    if (surplus) throw new BadCell('cell', surplus, 'has no column. Put quotes around values that hold the separator');
+    return {
+      brand: cellOf(line, 'brand'),
+      station: cellOf(line, 'station'),
+      grade: readGrade(cellOf(line, 'grade')),
+      priceMinor: readPrice(cellOf(line, 'price')),
+      updatedAt: readMoment(cellOf(line, 'date')),
+    };
+  }
+
+  const rows: PriceRow[] = [];
+  const skipped: Skipped[] = [];
+  for (const line of lines) {
+    const row = `line ${line.info.lines}`;
     try {
-      rows.push({ row, ...readLine(header?.record ?? [], record, now) });
+      rows.push({ row, ...readLine(line) });
     } catch (error) {
       if (!(error instanceof BadCell)) throw error;
       skipped.push({ row, reason: error.message });
