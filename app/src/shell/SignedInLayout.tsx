@@ -4,6 +4,7 @@ import { SignInScreen } from '../features/account/SignInScreen';
 import { useFreshProfile } from '../features/account/useFreshProfile';
 import { GarageProvider } from '../features/garage/GarageProvider';
 import { useReminderAlerts } from '../features/garage/reminders/useReminderAlerts';
+import { useHelperPosition } from '../features/help/useHelperPosition';
 import { useNotificationSetup } from '../features/notifications/device';
 import { onNotificationOpened } from '../platform/notifications';
 import { useSession } from '../platform/session';
@@ -25,6 +26,7 @@ function Upkeep(): ReactNode {
   useFreshProfile();
   useNotificationSetup();
   useReminderAlerts();
+  useHelperPosition();
   useEffect(() => onNotificationOpened((route) => router.navigate(route)), []);
   return null;
 }

@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro';
+import Phone from 'lucide-react-native/icons/phone';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { Card, Row, Stack } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { toast } from '../../ui/toast';
+
+/** The two ways out that need no internet. */
+export function EmergencyButtons(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Row wrap>
+      <View style={styles.half}>
+        <Button variant="secondary" icon={Truck} label={t`Find towing`} href="/sos" />
+      </View>
+      <View style={styles.half}>
+        <Button
+          variant="dangerSoft"
+          icon={Phone}
+          label={t`Call 112`}
+          onPress={() =>
+            Linking.openURL('tel:112').catch(() => toast(t`This device cannot make calls. Dial 112 on a phone.`))
+          }
+        />
+      </View>
+    </Row>
+  );
+}
+
+/** For when no driver can be reached, or none answers. */
+export function OtherWays({ children }: { children?: ReactNode }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text variant="heading" role="heading" aria-level={2}>{t`Other ways to get help`}</Text>
+        <Text color="muted">{t`If anyone is hurt or in danger, call 112 now.`}</Text>
+      </Stack>
+      {children}
+      <EmergencyButtons />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, maxWidth: '100%' } });
