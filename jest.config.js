@@ -19,7 +19,7 @@ function phone(platform) {
       overrides: [{ test: fromRoot('app/src'), plugins: ['@babel/plugin-transform-dynamic-import'] }],
     },
   ];
-  const [ignoredPackages, ...alsoIgnored, fromRoot('server/')] = preset.transformIgnorePatterns;
+  const [ignoredPackages, ...alsoIgnored] = preset.transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -27,7 +27,11 @@ function phone(platform) {
     roots: ['src', fromRoot('test/phone')],
     testMatch: ['**/*.test.tsx', `**/*.test.${platform}.tsx`],
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
-    transformIgnorePatterns: [ignoredPackages.replace('(.pnpm|', `(.pnpm|${ESM_ONLY}|`), ...alsoIgnored],
+    transformIgnorePatterns: [
+      ignoredPackages.replace('(.pnpm|', `(.pnpm|${ESM_ONLY}|`),
+      ...alsoIgnored,
+      fromRoot('server/'),
+    ],
     globalSetup: fromRoot('test/phone/support/startServer.js'),
     globalTeardown: fromRoot('test/phone/support/stopServer.js'),
     setupFilesAfterEnv: ['native', 'map', 'widget'].map((kind) => fromRoot(`test/phone/support/${kind}Modules.ts`)),
