@@ -50,7 +50,9 @@ const { http, context } = await createServer(
     publicUrl: websiteUrl,
     websiteDir: null,
     trustedProxies: [],
+    requestsPerMinute: 1_000_000,
     mapStyleUrl: MAP_STYLE_URL,
+    mapTileUrls: [],
   },
   { ...standIns, ...(model && { analyzer: openAiAnalyzer(model) }) },
 );

@@ -29,9 +29,11 @@ create table stored_files (
   owner_id uuid not null references profiles on delete cascade,
   content_type text not null,
   bytes integer not null,
+  -- Its owner has deleted it, so it is outside their quota while it waits for the sweep.
+  is_released boolean not null default false,
   created_at timestamptz not null
 );
-create index on stored_files (owner_id) include (bytes);
+create index on stored_files (owner_id) include (bytes, is_released);
 
 alter table profiles add foreign key (avatar_id) references stored_files on delete set null;
 create index on profiles (avatar_id) where avatar_id is not null;

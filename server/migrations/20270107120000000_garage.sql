@@ -161,6 +161,15 @@ create table vehicle_files (
 );
 create index on vehicle_files (vehicle_id);
 
+-- A trigger, because files also go when their vehicle is deleted.
+create function release_stored_file() returns trigger language plpgsql as $$
+begin
+  update stored_files set is_released = true where id = old.stored_file_id;
+  return null;
+end
+$$;
+create trigger release_stored_file after delete on vehicle_files for each row execute function release_stored_file();
+
 -- What an owner took back, which a vehicle's history has to own up to: a deleted record or a replaced reading.
 create table retractions (
   vehicle_id uuid not null references vehicles on delete cascade,

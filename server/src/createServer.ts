@@ -28,6 +28,7 @@ import { forgetLapsedCaps } from './platform/caps.ts';
 import type { Context, Ports, ServerSettings } from './platform/context.ts';
 import { registerHealth } from './platform/health.ts';
 import { createHttpServer } from './platform/http.ts';
+import { removeOrphanedFiles } from './platform/orphanedFiles.ts';
 import { closePlatform, openPlatform } from './platform/platform.ts';
 
 export interface Server {
@@ -63,6 +64,7 @@ export async function createServer(settings: ServerSettings, ports: Ports): Prom
   registerMap(api, context);
 
   context.jobs.every('17 * * * *', 'forget-lapsed-caps', () => forgetLapsedCaps(context));
+  context.jobs.every('47 * * * *', 'remove-orphaned-files', () => removeOrphanedFiles(context));
   await context.jobs.startWorking();
   return { http, context };
 }

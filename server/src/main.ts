@@ -3,6 +3,7 @@ import { openAiAnalyzer } from './adapters/openAiAnalyzer.ts';
 import { smtpMailer } from './adapters/smtpMailer.ts';
 import { systemClock } from './adapters/systemClock.ts';
 import { createServer } from './createServer.ts';
+import { stopOnSignals } from './platform/shutdown.ts';
 import { readModelSettings, readSettings, WEBSITE_DIR } from './settings.ts';
 
 async function main(): Promise<void> {
@@ -12,12 +13,15 @@ async function main(): Promise<void> {
     {
       databaseUrl: env.DATABASE_URL,
       filesDir: env.FILES_DIR,
+      storageQuotaMb: env.STORAGE_QUOTA_MB,
       logLevel: env.LOG_LEVEL,
       secret: env.SESSION_SECRET,
       publicUrl: new URL(env.PUBLIC_URL).origin,
       websiteDir: WEBSITE_DIR,
-      trustedProxies: env.TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean),
+      trustedProxies: env.TRUSTED_PROXIES,
+      requestsPerMinute: env.REQUESTS_PER_MINUTE,
       mapStyleUrl: env.MAP_STYLE_URL,
+      mapTileUrls: env.MAP_TILE_URLS,
     },
     {
       clock: systemClock,
@@ -27,7 +31,7 @@ async function main(): Promise<void> {
       payments: null,
     },
   );
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void http.close());
+  stopOnSignals(http);
   await http.listen({ host: env.HOST, port: env.PORT });
 }
 

@@ -22,7 +22,9 @@ export async function startServer(overrides: { settings?: Partial<ServerSettings
     publicUrl: 'http://127.0.0.1',
     websiteDir: null,
     trustedProxies: [],
+    requestsPerMinute: 100_000_000,
     mapStyleUrl: '',
+    mapTileUrls: [],
     ...overrides.settings,
   };
   const { http, context } = await createServer(settings, { ...standIns, ...overrides.ports });

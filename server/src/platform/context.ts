@@ -25,6 +25,10 @@ export interface ServerSettings extends PlatformSettings {
   trustedProxies: string[];
   /** Empty means the bundled outline alone. */
   mapStyleUrl: string;
+  /** Other hosts that the style takes tiles, fonts or sprites from. */
+  mapTileUrls: string[];
+  /** What one session may ask of one process. */
+  requestsPerMinute: number;
 }
 
 export interface Context extends Platform, Ports {

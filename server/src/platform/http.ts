@@ -6,6 +6,8 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context.ts';
 import { replyWithError } from './errorReplies.ts';
+import { limitRequests } from './requestLimits.ts';
+import { sendSecurityHeaders } from './securityHeaders.ts';
 import { serveWebsite } from './website.ts';
 
 /** Fastify with all that is the same for every feature. */
@@ -27,6 +29,8 @@ export async function createHttpServer({ log, settings }: Context): Promise<Fast
     done();
   });
 
+  await sendSecurityHeaders(fastify, settings);
+  await limitRequests(fastify, settings.requestsPerMinute);
   await fastify.register(multipart);
   await fastify.register(compress, {
     encodings: ['br', 'gzip'],

@@ -20,11 +20,13 @@ export interface Platform {
 export interface PlatformSettings {
   databaseUrl: string;
   filesDir: string;
+  /** For each user. */
+  storageQuotaMb?: number;
   logLevel: LogLevel;
 }
 
 export async function openPlatform(
-  { databaseUrl, filesDir, logLevel }: PlatformSettings,
+  { databaseUrl, filesDir, storageQuotaMb, logLevel }: PlatformSettings,
   clock: Clock,
 ): Promise<Platform> {
   await migrate(databaseUrl);
@@ -32,7 +34,7 @@ export async function openPlatform(
   const pool = openPool(databaseUrl, log);
   const jobs = new Jobs(pool, log);
   await jobs.connect();
-  return { db: openDatabase(pool), pool, clock, jobs, files: new FileStore(filesDir, clock), log };
+  return { db: openDatabase(pool), pool, clock, jobs, files: new FileStore(filesDir, clock, storageQuotaMb), log };
 }
 
 export async function closePlatform({ jobs, pool }: Platform): Promise<void> {

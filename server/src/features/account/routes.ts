@@ -2,6 +2,7 @@ import * as contracts from '@garage/core/account/contracts';
 import { MAX_FILE_BYTES } from '@garage/core/api/uploads';
 import type { Api } from '../../platform/api.ts';
 import type { Context } from '../../platform/context.ts';
+import { clientOf } from '../../platform/requestLimits.ts';
 import { preparePhoto, uploadedBytes } from '../../platform/uploads.ts';
 import { mailCode, redeemCode } from './codes.ts';
 import { assertIsAvatar, changeProfile, profileOf, replaceAvatar } from './profiles.ts';
@@ -13,10 +14,10 @@ export function registerAccount(api: Api, context: Context): void {
   const { db, files, jobs } = context;
 
   api.handle(contracts.requestCode, ({ body: { email, language }, request }) =>
-    mailCode(context, { email, client: request.ip }, language),
+    mailCode(context, { email, client: clientOf(request) }, language),
   );
   api.handle(contracts.verifyCode, async ({ body: { email, code, language }, request }) => {
-    await redeemCode(context, { email, client: request.ip }, code);
+    await redeemCode(context, { email, client: clientOf(request) }, code);
     return signIn(context, email, language);
   });
   api.handle(contracts.signOut, ({ sessionId }) => endSession(context, sessionId));
