@@ -32,7 +32,7 @@ export async function loadCommunitySamples({ context, owner, friend, provider }:
     [1501, provider, 'Clean the filter first. If it stays loud, have the cells tested.'],
     [1490, owner, 'Same on mine last summer. Cleaning took ten minutes.'],
     [42, friend, 'გავწმინდე და ახლა ჩუმადაა. მადლობა!'],
-    [35, provider, 'Good. Do it with every oil change 👍'],
+    [35, provider, 'Good. Do it with every oil change.'],
   ]);
 
   const mountains = await addCommunity(friend, [owner], {

@@ -20,7 +20,6 @@ import { space, themed, useIsDesktop } from '../../ui/theme';
 import { Composer } from './Composer';
 import { ConversationList } from './ConversationList';
 import { RoomMessages } from './RoomMessages';
-import { useConversations } from './useConversations';
 import { useMarkRead } from './useMarkRead';
 import { useTimeline } from './useTimeline';
 
@@ -89,7 +88,7 @@ function ConversationPane({ openRoomId }: { openRoomId: string }): ReactNode {
         <Text variant="title" grow>{t`Chats`}</Text>
         <IconButton icon={SquarePen} label={t`New message`} href="/chat/new" />
       </Row>
-      <ConversationList query={useConversations()} openRoomId={openRoomId} />
+      <ConversationList  openRoomId={openRoomId} />
     </View>
   );
 }

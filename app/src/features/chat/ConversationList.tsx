@@ -1,26 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
-import type { Conversation } from '@garage/core/chat/contracts';
 import { List } from '../../ui/List';
 import { EmptyState, Loaded } from '../../ui/states';
 import type { Action } from '../../ui/Touchable';
 import { ConversationRow } from './ConversationRow';
+import { useConversations } from './useConversations';
 
 interface Props {
-  query: UseQueryResult<Conversation[]>;
   /** The room shown beside the list. Choosing another then takes its place. */
   openRoomId?: string;
 }
 
-export function ConversationList({ query, openRoomId }: Props): ReactNode {
+export function ConversationList({ openRoomId }: Props): ReactNode {
   const { t } = useLingui();
   const opening = (roomId: string): Action =>
     openRoomId ? { onPress: () => router.setParams({ roomId }) } : { href: `/chat/${roomId}` };
   return (
-    <Loaded query={query}>
+    <Loaded query={useConversations()}>
       {(conversations) => (
         <List
           items={conversations}

@@ -15,7 +15,6 @@ import { Screen } from '../../ui/Screen';
 import { TabStrip } from '../../ui/TabStrip';
 import { space, useIsDesktop } from '../../ui/theme';
 import { ConversationList } from '../chat/ConversationList';
-import { useConversations } from '../chat/useConversations';
 import { CommunityList } from './communities/CommunityList';
 import { EventList } from './events/EventList';
 import { HelpBanner } from './HelpBanner';
@@ -32,13 +31,12 @@ export function CommunityScreen(): ReactNode {
   const [isAddingFriend, setIsAddingFriend] = useState(false);
   const addFriend = (): void => setIsAddingFriend(true);
 
-  const conversations = useConversations();
+  
   const contacts = useApiQuery(listContacts, {}, { refetchInterval: 15_000 });
-  const unreadChats = conversations.data?.filter(({ unread }) => unread > 0).length ?? 0;
   const requests = contacts.data?.filter(({ relation }) => relation === 'asking_me').length ?? 0;
 
   const labels = {
-    chats: joined(t`Chats`, unreadChats > 0 && String(unreadChats)),
+    chats: t`Chats`,
     communities: t`Communities`,
     friends: joined(t`Friends`, requests > 0 && String(requests)),
     events: t`Events`,
@@ -74,7 +72,7 @@ export function CommunityScreen(): ReactNode {
             value={tab}
             onChange={(chosen) => router.setParams({ tab: chosen })}
           />
-          {tab === 'chats' && <ConversationList query={conversations} />}
+          {tab === 'chats' && <ConversationList />}
           {tab === 'communities' && <CommunityList />}
           {tab === 'friends' && <FriendList onAdd={addFriend} />}
           {tab === 'events' && <EventList />}

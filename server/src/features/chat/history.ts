@@ -22,16 +22,19 @@ export const MESSAGE = [
   sender.as('sender'),
 ] as const;
 
+// Tests of the sender stand inside coalesce() to hide them from the planner. Where few people write, it would expect
+// them to leave nothing, and scan a whole history instead of walking back from its newest message.
+
 /** Whether a row of `roomMembers` may see a row of `messages`: the one rule behind history, sockets and pushes. */
 export const IS_VISIBLE: RawBuilder<boolean> = sql`(
   messages.room_id = room_members.room_id
   and messages.seq > room_members.hidden_seq
-  and ${notBlocked(sql.ref('roomMembers.userId'), sql.ref('messages.senderId'))})`;
+  and coalesce(${notBlocked(sql.ref('roomMembers.userId'), sql.ref('messages.senderId'))}, false))`;
 
 export const IS_UNREAD: RawBuilder<boolean> = sql`(
   ${IS_VISIBLE}
   and messages.seq > room_members.read_seq
-  and messages.sender_id <> room_members.user_id
+  and coalesce(messages.sender_id <> room_members.user_id, false)
   and not messages.is_removed)`;
 
 export async function pageOf(db: Database, userId: string, roomId: string, before = Infinity): Promise<MessagePage> {

@@ -6,8 +6,8 @@ import { inBatches } from '../../platform/batches.ts';
 import { subscribe } from '../../platform/channels.ts';
 import type { Context } from '../../platform/context.ts';
 import { announcedIds, CHANNEL, IDS_PER_ANNOUNCEMENT } from './announcements.ts';
+import { courier } from './delivery.ts';
 import { greet } from './handshake.ts';
-import { IS_VISIBLE, MESSAGE } from './history.ts';
 import { Readers } from './readers.ts';
 
 const MAX_FRAME_BYTES = 2048;
@@ -16,9 +16,10 @@ const MAX_FRAME_BYTES = 2048;
 export async function serveLiveMessages({ fastify, authenticate }: Api, context: Context): Promise<void> {
   const { log, settings } = context;
   const readers = new Readers();
+  const handOut = courier(context, readers);
 
   const deliver = inBatches<string>(IDS_PER_ANNOUNCEMENT, (messageIds) =>
-    handOut(context, readers, messageIds).catch((err: unknown) => {
+    handOut(messageIds).catch((err: unknown) => {
       // Nobody knows whom these were for. Readers fetch what they missed when they reconnect.
       log.warn({ err }, 'Messages could not be delivered');
       readers.close(readers.sessionIds, CLOSE_CODES.tryLater);
@@ -48,21 +49,6 @@ export async function serveLiveMessages({ fastify, authenticate }: Api, context:
     },
   });
   fastify.get(SOCKET_PATH, { websocket: true }, (socket) => greet(socket, authenticate, readers));
-}
-
-/** Membership, blocks and sessions are read anew for each message, so that ending any of them takes effect at once. */
-async function handOut({ db, clock }: Context, readers: Readers, messageIds: string[]): Promise<void> {
-  if (readers.isEmpty) return;
-  const audience = sql<string[] | null>`(
-    select json_agg(sessions.id) from room_members join sessions using (user_id)
-    where ${IS_VISIBLE} and sessions.expires_at > ${clock.now()})`;
-  const deliveries = await db
-    .selectFrom('messages')
-    .select([...MESSAGE, audience.as('sessionIds')])
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(messageIds))))
-    .orderBy('seq')
-    .execute();
-  for (const { sessionIds, ...message } of deliveries) readers.send(sessionIds ?? [], { type: 'message', message });
 }
 
 async function closeEndedSessions({ db, clock }: Context, readers: Readers): Promise<void> {

@@ -1,6 +1,7 @@
 import * as contracts from '@garage/core/chat/contracts';
 import type { Api } from '../../platform/api.ts';
 import type { Context } from '../../platform/context.ts';
+import { withPreparedStatements } from '../../platform/prepared.ts';
 import { announcer } from './announcements.ts';
 import { conversationsOf, markRead } from './conversations.ts';
 import { pageOf } from './history.ts';
@@ -13,13 +14,14 @@ import { send } from './sending.ts';
 export async function registerChat(api: Api, context: Context, { rooms }: { rooms: RoomKinds }): Promise<void> {
   const { db, pool, jobs } = context;
   const announce = announcer(pool);
+const prepared = { ...context, db: withPreparedStatements(pool) };
 
   api.handle(contracts.listConversations, ({ userId }) => conversationsOf(db, rooms, userId));
   api.handle(contracts.getRoom, ({ userId, params }) => roomFor(db, rooms, userId, params.roomId));
   api.handle(contracts.listMessages, ({ userId, params, query }) => pageOf(db, userId, params.roomId, query.before));
   api.handle(contracts.markRoomRead, ({ userId, params, body }) => markRead(db, userId, params.roomId, body.seq));
   api.handle(contracts.sendMessage, ({ userId, params, body }) =>
-    send(context, announce, { ...body, roomId: params.roomId, senderId: userId }),
+    send(prepared, announce, { ...body, roomId: params.roomId, senderId: userId }),
   );
   api.handle(contracts.removeMessage, async ({ userId, params: { messageId } }) => {
     await assertMayRemove(db, rooms, userId, messageId);
@@ -27,5 +29,5 @@ export async function registerChat(api: Api, context: Context, { rooms }: { room
   });
 
   jobs.handle(pushUnread, ({ roomId }) => tellThoseNotLooking(context, rooms, roomId));
-  await serveLiveMessages(api, context);
+  await serveLiveMessages(api, prepared);
 }

@@ -8,6 +8,7 @@ import { connect, openSocket, overhear, roomFollower, until } from '../../../../
 import { serverForTests } from '../../../../test/support/jestServer.ts';
 import { startServerProcess } from '../../../../test/support/serverProcess.ts';
 import { announcer } from './announcements.ts';
+import { send } from './sending.ts';
 
 const server = serverForTests();
 const users = (count) => Promise.all(Array.from({ length: count }, () => server.signUp()));
@@ -116,4 +117,14 @@ test('with two processes, and one killed mid-conversation, every acknowledged me
   expect(retried).toContain(1);
   expect(screens).toEqual(Array(4).fill(inOrder));
   expect((await members[0].call(listMessages, { params: { roomId }, query: {} })).messages).toEqual(inOrder);
+});
+
+test('a message whose announcement was lost is sent before the next one', async () => {
+  const { sender, roomId, healthy } = await conversation();
+  await say(sender, roomId, 'First');
+  await healthy.hears('First');
+  await send(server.context, async () => undefined, { id: randomUUID(), roomId, senderId: sender.id, text: 'Second', location: null });
+  await say(sender, roomId, 'Third');
+  await healthy.hears('Third');
+  expect(healthy.texts()).toEqual(['First', 'Second', 'Third']);
 });
