@@ -11,7 +11,10 @@ async function write(page: Page, words: string) {
 }
 
 test('two drivers become friends, chat, share a location, and one blocks the other', async ({ server, open }) => {
-  const first = await open(await server.signUp('first'), { path: '/community?tab=friends', at: { lat: 41.7151, lng: 44.7871 } });
+  const first = await open(await server.signUp('first'), {
+    path: '/community?tab=friends',
+    at: { lat: 41.7151, lng: 44.7871 },
+  });
   await button(first, 'Add your first friend').click();
   await fill(first, { Username: (await server.signUp('second')).username });
   await button(first, 'Send request').click();
@@ -46,8 +49,14 @@ test('two drivers become friends, chat, share a location, and one blocks the oth
   await expect(text(second, 'No chats yet')).toBeVisible();
 });
 
-test('a driver founds a community, another finds it, and its admin removes a message and a member', async ({ server, open }) => {
-  const admin = await open(await server.signUp('founder'), { path: '/community', viewport: { width: 1280, height: 800 } });
+test('a driver founds a community, another finds it, and its admin removes a message and a member', async ({
+  server,
+  open,
+}) => {
+  const admin = await open(await server.signUp('founder'), {
+    path: '/community',
+    viewport: { width: 1280, height: 800 },
+  });
   await link(admin, 'Create a community').click();
   await fill(admin, { Name: 'Prius club', Description: 'Hybrids in Tbilisi' });
   await button(admin, 'Create').click();
@@ -86,7 +95,10 @@ test('a driver founds a community, another finds it, and its admin removes a mes
   await expect(text(admin, 'No communities to discover')).toBeVisible();
 });
 
-test('older pages load, and an unsent message survives a restart while missed ones are fetched', async ({ server, open }) => {
+test('older pages load, and an unsent message survives a restart while missed ones are fetched', async ({
+  server,
+  open,
+}) => {
   const [driver, friend] = [await server.signUp(), await server.signUp()];
   const roomId = await addDirectChat(driver, friend);
   for (let line = 1; line <= 55; line++) await say(friend, roomId, `Line ${line}`);

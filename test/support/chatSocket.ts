@@ -43,5 +43,6 @@ export function roomFollower({ call }: Pick<User, 'call'>, roomId: string, onCha
     fetchPage: (before) => call(listMessages, { params: { roomId }, query: { before } }),
     onChange,
   });
-  return (frame: ServerFrame) => (frame.type === 'message' ? feed.receive(frame.message) : frame.type === 'ready' && feed.refresh());
+  return (frame: ServerFrame) =>
+    frame.type === 'message' ? feed.receive(frame.message) : frame.type === 'ready' && feed.refresh();
 }

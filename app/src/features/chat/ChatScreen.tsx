@@ -88,7 +88,7 @@ function ConversationPane({ openRoomId }: { openRoomId: string }): ReactNode {
         <Text variant="title" grow>{t`Chats`}</Text>
         <IconButton icon={SquarePen} label={t`New message`} href="/chat/new" />
       </Row>
-      <ConversationList  openRoomId={openRoomId} />
+      <ConversationList openRoomId={openRoomId} />
     </View>
   );
 }

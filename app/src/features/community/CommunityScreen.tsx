@@ -31,7 +31,6 @@ export function CommunityScreen(): ReactNode {
   const [isAddingFriend, setIsAddingFriend] = useState(false);
   const addFriend = (): void => setIsAddingFriend(true);
 
-  
   const contacts = useApiQuery(listContacts, {}, { refetchInterval: 15_000 });
   const requests = contacts.data?.filter(({ relation }) => relation === 'asking_me').length ?? 0;
 

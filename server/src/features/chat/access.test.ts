@@ -49,7 +49,10 @@ test("a non-member gets nothing of a community, nor of other people's direct mes
 });
 
 test.each([
-  ['is removed', (admin, member, communityId) => admin.call(removeMember, { params: { communityId, memberId: member.id } })],
+  [
+    'is removed',
+    (admin, member, communityId) => admin.call(removeMember, { params: { communityId, memberId: member.id } }),
+  ],
   ['leaves', (_, member, communityId) => member.call(leaveCommunity, { params: { communityId } })],
 ])('a member who %s gets nothing more on the socket that is still open', async (_, part) => {
   const [admin, member] = await users(2);
@@ -78,7 +81,12 @@ test("a block closes the direct chat and hides each one's messages in a group, u
   await blocked.call(unblockPerson, { params: { personId: blocker.id } });
   await expectShutOut(blocked, direct);
 
-  for (const [user, text] of [[blocker, 'Blocker'], [blocked, 'Blocked'], [third, 'Third']]) await say(user, group, text);
+  for (const [user, text] of [
+    [blocker, 'Blocker'],
+    [blocked, 'Blocked'],
+    [third, 'Third'],
+  ])
+    await say(user, group, text);
   await live.hears('Third');
   expect(live.texts()).toEqual(['Earlier', 'Blocked', 'Third']);
   expect(await history(blocked, group)).toEqual(['Third', 'Blocked']);

@@ -33,7 +33,9 @@ test('messages sent at once get one order, which pages follow with no hole or re
   const newest = await page(admin, roomId);
   const older = await page(admin, roomId, newest.messages.at(-1).seq);
   expect([newest.hasOlder, older.hasOlder]).toEqual([true, false]);
-  expect([...newest.messages, ...older.messages].map(({ seq }) => seq)).toEqual(Array.from({ length: 70 }, (_, index) => 70 - index));
+  expect([...newest.messages, ...older.messages].map(({ seq }) => seq)).toEqual(
+    Array.from({ length: 70 }, (_, index) => 70 - index),
+  );
 });
 
 test('a retried message is stored once, and its id is of no use to anyone else', async () => {
@@ -73,7 +75,11 @@ test('a direct message is pushed to someone who is not looking, and reading it c
   const message = await say(sender, await addDirectChat(sender, away), 'Are you there?');
 
   await until(() => server.notifier.sent.some(({ token }) => token === away.id));
-  expect(server.notifier.sent[0]).toMatchObject({ title: sender.username, body: 'Are you there?', route: `/chat/${message.roomId}` });
+  expect(server.notifier.sent[0]).toMatchObject({
+    title: sender.username,
+    body: 'Are you there?',
+    route: `/chat/${message.roomId}`,
+  });
   await markRead(away, message);
   expect(await away.call(getInbox)).toMatchObject([{ read: true }]);
 });
@@ -99,7 +105,11 @@ test('a message is removed by its writer or an admin, from screens, history and 
   const live = await overhear(server.url, reader);
   const remove = (user, { id }) => outcomeOf(user.call(chat.removeMessage, { params: { messageId: id } }));
 
-  expect([await remove(reader, insult), await remove(writer, typo), await remove(admin, insult)]).toEqual(['not_found', 'ok', 'ok']);
+  expect([await remove(reader, insult), await remove(writer, typo), await remove(admin, insult)]).toEqual([
+    'not_found',
+    'ok',
+    'ok',
+  ]);
   await until(() => live.heard.filter(({ isRemoved }) => isRemoved).length === 2);
   expect((await page(reader, roomId)).messages).toMatchObject(Array(2).fill({ text: '', isRemoved: true }));
   expect(await reader.call(getInbox)).toEqual([]);

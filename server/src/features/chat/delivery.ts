@@ -14,7 +14,8 @@ type Delivery = Message & { sessionIds: string[][] | null };
  */
 export function courier(platform: Platform, readers: Readers): (messageIds: string[]) => Promise<void> {
   const reachedSeqs = new LRUCache<string, number>({ max: 10_000 });
-  const handOut = ({ sessionIds, ...message }: Delivery): void => readers.send(sessionIds?.flat() ?? [], { type: 'message', message });
+  const handOut = ({ sessionIds, ...message }: Delivery): void =>
+    readers.send(sessionIds?.flat() ?? [], { type: 'message', message });
 
   return async (messageIds) => {
     if (readers.isEmpty) return;
@@ -32,7 +33,10 @@ export function courier(platform: Platform, readers: Readers): (messageIds: stri
 }
 
 /** Membership, blocks and sessions are read anew for each message, so that ending any of them takes effect at once. */
-function deliveriesOf({ db, clock }: Platform, which: ExpressionOrFactory<Tables, 'messages', SqlBool>): Promise<Delivery[]> {
+function deliveriesOf(
+  { db, clock }: Platform,
+  which: ExpressionOrFactory<Tables, 'messages', SqlBool>,
+): Promise<Delivery[]> {
   // By member and not as a join, which the planner may answer by reading every session.
   const audience = sql<string[][] | null>`(
     select json_agg(array(select id from sessions where user_id = room_members.user_id and expires_at > ${clock.now()}))

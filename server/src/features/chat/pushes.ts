@@ -30,9 +30,9 @@ export async function tellThoseNotLooking(platform: Platform, kinds: RoomKinds, 
         .select(MESSAGE)
         .where('roomId', '=', roomId)
         .where('seq', '=', seq)
-.where('isRemoved', '=', false)
-// A removal then waits, and takes this notice away too.
-.forShare()
+        .where('isRemoved', '=', false)
+        // A removal then waits, and takes this notice away too.
+        .forShare()
         .executeTakeFirst();
       if (!header || !message) continue;
       await notify(platform, trx, {

@@ -19,8 +19,17 @@ export async function assertMayRemove(
 
 /** Erases a message's content: from history, from open screens, and from the inboxes that may quote it. */
 export async function eraseMessage(db: Database, announce: Announce, messageId: string): Promise<void> {
-  const erased = await db.updateTable('messages').set({ text: '', location: null, isRemoved: true }).where('id', '=', messageId).returning(['roomId', 'senderId']).executeTakeFirst();
+  const erased = await db
+    .updateTable('messages')
+    .set({ text: '', location: null, isRemoved: true })
+    .where('id', '=', messageId)
+    .returning(['roomId', 'senderId'])
+    .executeTakeFirst();
   if (!erased) return;
-  await db.deleteFrom('notifications').where('collapseKey', '=', erased.roomId).where('actorId', '=', erased.senderId).execute();
+  await db
+    .deleteFrom('notifications')
+    .where('collapseKey', '=', erased.roomId)
+    .where('actorId', '=', erased.senderId)
+    .execute();
   await announce(messageId);
 }

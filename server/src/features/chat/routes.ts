@@ -14,7 +14,7 @@ import { send } from './sending.ts';
 export async function registerChat(api: Api, context: Context, { rooms }: { rooms: RoomKinds }): Promise<void> {
   const { db, pool, jobs } = context;
   const announce = announcer(pool);
-const prepared = { ...context, db: withPreparedStatements(pool) };
+  const prepared = { ...context, db: withPreparedStatements(pool) };
 
   api.handle(contracts.listConversations, ({ userId }) => conversationsOf(db, rooms, userId));
   api.handle(contracts.getRoom, ({ userId, params }) => roomFor(db, rooms, userId, params.roomId));

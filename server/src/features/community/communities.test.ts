@@ -7,9 +7,11 @@ import { outcomeOf, race, serverForTests } from '../../../../test/support/jestSe
 const server = serverForTests();
 const users = (count) => Promise.all(Array.from({ length: count }, () => server.signUp()));
 const rolesSeenBy = async (user, communityId) =>
-  Object.fromEntries((await user.call(communities.listMembers, { params: { communityId } })).map(({ id, role }) => [id, role]));
+  Object.fromEntries(
+    (await user.call(communities.listMembers, { params: { communityId } })).map(({ id, role }) => [id, role]),
+  );
 
-test("creating twice makes one community, and nobody else can take it by its id", async () => {
+test('creating twice makes one community, and nobody else can take it by its id', async () => {
   const [founder, other] = await users(2);
   const body = { id: randomUUID(), name: 'Once', description: '' };
 
@@ -43,7 +45,9 @@ test('joining, however often, counts once and opens the history and the member l
 
   expect(await race(8, () => newcomer.call(communities.joinCommunity, { params }))).toEqual({ ok: 8 });
   expect(await newcomer.call(communities.getCommunity, { params })).toMatchObject({ role: 'member', memberCount: 2 });
-  expect(await newcomer.call(listMessages, { params: { roomId }, query: {} })).toMatchObject({ messages: [{ text: 'Welcome' }] });
+  expect(await newcomer.call(listMessages, { params: { roomId }, query: {} })).toMatchObject({
+    messages: [{ text: 'Welcome' }],
+  });
 });
 
 test('only admins edit, promote and remove, and the last one cannot step down', async () => {
@@ -52,16 +56,21 @@ test('only admins edit, promote and remove, and the last one cannot step down', 
   const setRole = (user, { id }, role) =>
     outcomeOf(user.call(communities.setMemberRole, { params: { communityId, memberId: id }, body: { role } }));
   const rename = (user) =>
-    outcomeOf(user.call(communities.updateCommunity, { params: { communityId }, body: { name: 'Renamed', description: '' } }));
+    outcomeOf(
+      user.call(communities.updateCommunity, { params: { communityId }, body: { name: 'Renamed', description: '' } }),
+    );
 
   expect([await setRole(member, member, 'admin'), await rename(member)]).toEqual(['not_found', 'not_found']);
-  expect(await outcomeOf(member.call(communities.removeMember, { params: { communityId, memberId: admin.id } }))).toBe('not_found');
+  expect(await outcomeOf(member.call(communities.removeMember, { params: { communityId, memberId: admin.id } }))).toBe(
+    'not_found',
+  );
   expect(await setRole(admin, admin, 'member')).toBe('last_admin');
   expect([await setRole(admin, member, 'admin'), await rename(member)]).toEqual(['ok', 'ok']);
   expect(await admin.call(communities.listMyCommunities)).toMatchObject([{ name: 'Renamed' }]);
 
   const rivals = [admin, member];
-  const oust = (index) => rivals[index].call(communities.removeMember, { params: { communityId, memberId: rivals[1 - index].id } });
+  const oust = (index) =>
+    rivals[index].call(communities.removeMember, { params: { communityId, memberId: rivals[1 - index].id } });
   expect(await race(2, oust)).toEqual({ ok: 1, not_found: 1 });
 });
 
@@ -98,5 +107,7 @@ test('a community passes to its longest member when its admin is deleted or leav
 
   await third.call(communities.leaveCommunity, { params });
   expect(await outcomeOf(third.call(communities.getCommunity, { params }))).toBe('not_found');
-  expect(await server.db.selectFrom('chatRooms').select('id').where('id', 'in', [roomId, direct]).execute()).toEqual([]);
+  expect(await server.db.selectFrom('chatRooms').select('id').where('id', 'in', [roomId, direct]).execute()).toEqual(
+    [],
+  );
 });

@@ -42,7 +42,11 @@ test('nobody befriends, blocks or writes to themselves or to no one', async () =
   const outcomesFor = (other) =>
     Promise.all([ask(user, other), act(user, people.blockPerson, other), addDirectChat(user, other)].map(outcomeOf));
   expect(await outcomesFor(user)).toEqual(['yourself', 'yourself', 'yourself']);
-  expect(await outcomesFor({ id: randomUUID(), username: 'nobody' })).toEqual(['unknown_username', 'not_found', 'not_found']);
+  expect(await outcomesFor({ id: randomUUID(), username: 'nobody' })).toEqual([
+    'unknown_username',
+    'not_found',
+    'not_found',
+  ]);
 });
 
 test('a block ends the friendship, and to the blocked the blocker does not exist', async () => {

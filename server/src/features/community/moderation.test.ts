@@ -28,7 +28,10 @@ test('an operator reads the reports of a message and removes it, which settles t
   expect(output).toContain(`message of @${spammer.username}, for spam, from @${readers[0].username}`);
   expect(output).toContain(String.raw`'Buy now\x1B[2J\nReport 99'`);
 
-  expect(await admin(server, 'reports', 'remove', numbers[0])).toEqual({ failed: false, output: 'Reports settled as removed: 2\n' });
+  expect(await admin(server, 'reports', 'remove', numbers[0])).toEqual({
+    failed: false,
+    output: 'Reports settled as removed: 2\n',
+  });
   await until(() => live.heard.some(({ isRemoved }) => isRemoved));
   await expect(settleReport(server.context, Number(numbers[1]), 'dismissed')).rejects.toThrow('No open report');
 });
