@@ -49,7 +49,7 @@ export const KINDS: Record<ChildTable, Words & { slug: string; icon: IconType }>
     slug: 'costs',
     icon: Wallet,
     tab: msg`Costs`,
-    one: msg`Cost`,
+    one: msg({ message: 'Cost', context: 'a kind of record' }),
     add: msg`Add cost`,
     edit: msg`Edit cost`,
     emptyTitle: msg`No costs yet`,

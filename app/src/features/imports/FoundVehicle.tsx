@@ -30,7 +30,7 @@ export function FoundVehicle({ review, found }: { review: Review; found: Vehicle
   const consumptionName = found.consumptionUnit === 'l_100km' ? t`L/100 km` : t`mpg`;
   const counts = [
     [t`Fill-ups`, found.fills],
-    [t`Services`, found.services],
+    [t({ message: 'Services', context: 'service records' }), found.services],
     [t`Costs`, found.costs],
     [t`Other records`, found.otherRecords],
   ] as const;

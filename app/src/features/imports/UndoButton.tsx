@@ -49,7 +49,7 @@ export function UndoButton({
       variant="plain"
       compact
       icon={Undo2}
-      label={t`Undo`}
+      label={t({ message: 'Undo', context: 'reverse an import' })}
       fullLabel={t`Undo the import of ${fileName}`}
       busy={undo.isPending}
       onPress={ask}

@@ -11,10 +11,10 @@ import { SPOT_ICONS } from './spots';
 const FILTERS = [
   { label: msg`Workshops`, kinds: ['workshop'] },
   { label: msg`Towing`, kinds: RESCUE_KINDS },
-  { label: msg`Fuel`, kinds: ['fuel'] },
+  { label: msg({ message: 'Fuel', context: 'stations' }), kinds: ['fuel'] },
   { label: msg`Events`, kinds: ['event'] },
   { label: msg`Meetups`, kinds: ['meetup'] },
-  { label: msg`Community`, kinds: ['community'] },
+  { label: msg({ message: 'Community', context: 'pins by drivers' }), kinds: ['community'] },
 ] as const;
 
 interface Props {

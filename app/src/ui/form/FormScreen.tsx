@@ -31,7 +31,7 @@ export function FormScreen({ form, submitLabel, onDone, isAbandoned = false, chi
     void confirm({
       title: t`Discard your changes?`,
       text: t`What you typed has not been saved.`,
-      confirmLabel: t`Discard`,
+      confirmLabel: t({ message: 'Discard', context: 'leave without saving' }),
       cancelLabel: t`Keep editing`,
       destructive: true,
     }).then((isConfirmed) => {

@@ -39,7 +39,13 @@ export function BeforeVisit({ appointment: { id, provider, canCancel } }: { appo
       <Row gap="sm" wrap>
         <CallButton compact variant="secondary" phone={provider.phone} name={name} />
         <DirectionsButton compact to={provider} name={name} />
-        <Button compact variant="plain" label={t`Cancel`} busy={cancellation.isPending} onPress={cancel} />
+        <Button
+          compact
+          variant="plain"
+          label={t({ message: 'Cancel', context: 'call off a visit' })}
+          busy={cancellation.isPending}
+          onPress={cancel}
+        />
       </Row>
     </>
   );

@@ -76,7 +76,7 @@ export function RemindersTab({ records }: TabProps): ReactNode {
 
   function describeDone({ title, doneOn, doneOdometerKm }: Reminder): RecordLine {
     const when = joined(doneOn && format.day(doneOn), readingText(doneOdometerKm, records.vehicle));
-    const badge = <Badge tone="success" label={t`Done`} />;
+    const badge = <Badge tone="success" label={t({ message: 'Done', context: 'a completed reminder' })} />;
     return { title, subtitle: when, badge, cells: [title, when, '', badge] };
   }
 

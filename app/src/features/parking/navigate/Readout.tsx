@@ -15,7 +15,9 @@ export function Readout({ way, heading, ink }: { way: Way; heading: number | nul
   if (way.hasArrived) {
     return (
       <>
-        <Text variant="display" align="center" aria-live="polite" style={inked}>{t`You are here`}</Text>
+        <Text variant="display" align="center" aria-live="polite" style={inked}>
+          {t({ message: 'You are here', context: 'arrived at the car' })}
+        </Text>
         <Text align="center" style={inked}>{t`Your car is within about ${accuracy}.`}</Text>
       </>
     );

@@ -24,7 +24,12 @@ import { OriginBar } from './OriginBar';
 import { useOrigin } from './useOrigin';
 
 const PAGE = 25;
-const TABS = { workshop: msg`Workshops`, towing: msg`Towing`, roadside: msg`Roadside`, fuel: msg`Fuel` };
+const TABS = {
+  workshop: msg`Workshops`,
+  towing: msg`Towing`,
+  roadside: msg`Roadside`,
+  fuel: msg({ message: 'Fuel', context: 'stations' }),
+};
 
 export function ProvidersScreen(): ReactNode {
   const { t } = useLingui();
