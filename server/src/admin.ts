@@ -2,6 +2,7 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
 import { systemClock } from './adapters/systemClock.ts';
+import { addAccountCommands } from './features/account/commands.ts';
 import { addAssistantCommands } from './features/assistant/commands.ts';
 import { addCommunityCommands } from './features/community/commands.ts';
 import { addPlanCommands } from './features/plans/commands.ts';
@@ -9,13 +10,26 @@ import { addProviderCommands } from './features/providers/commands.ts';
 import type { Commands } from './platform/commands.ts';
 import { closePlatform, openPlatform } from './platform/platform.ts';
 import { LOCAL_DATABASE_URL, LOCAL_FILES_DIR } from './settings.ts';
+import { WIND_UPS } from './windUps.ts';
 
 const { DATABASE_URL = LOCAL_DATABASE_URL, FILES_DIR = LOCAL_FILES_DIR, INIT_CWD = '' } = process.env;
 
-const program = new Command('npm run admin --').description('Operate the server whose database DATABASE_URL names.');
+const EXAMPLES = `
+Examples:
+  npm run admin -- import fuel-prices prices.csv
+  npm run admin -- claims list
+  npm run admin -- reports list
+  npm run admin -- plus grant --help
+
+The manual is docs/operations.md.`;
+
+const program = new Command('npm run admin --')
+  .description('Operate the server that DATABASE_URL and FILES_DIR name. It can keep running.')
+  .showHelpAfterError()
+  .addHelpText('after', EXAMPLES);
 const commands: Commands = {
   program,
-  imports: program.command('import').description('load data from a file'),
+  imports: program.command('import').description('load providers, fuel prices or complaints'),
   filePath: (typed) => resolve(INIT_CWD, typed),
   async run(work) {
     const platform = await openPlatform(
@@ -28,6 +42,7 @@ const commands: Commands = {
 
 addProviderCommands(commands);
 addCommunityCommands(commands);
+addAccountCommands(commands, WIND_UPS);
 addPlanCommands(commands);
 addAssistantCommands(commands);
 

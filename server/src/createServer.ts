@@ -30,6 +30,7 @@ import { registerHealth } from './platform/health.ts';
 import { createHttpServer } from './platform/http.ts';
 import { removeOrphanedFiles } from './platform/orphanedFiles.ts';
 import { closePlatform, openPlatform } from './platform/platform.ts';
+import { WIND_UPS } from './windUps.ts';
 
 export interface Server {
   /** Call `listen` to serve, and `close` to stop everything. */
@@ -45,7 +46,7 @@ export async function createServer(settings: ServerSettings, ports: Ports): Prom
   const api = createApi(http, authenticator(context));
 
   registerHealth(api, context);
-  registerAccount(api, context);
+  registerAccount(api, context, { windUps: WIND_UPS });
   registerNotifications(api, context);
   registerGarage(api, context, { mayViewGarage });
   registerSharing(api, context);

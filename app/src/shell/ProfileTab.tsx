@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import Store from 'lucide-react-native/icons/store';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { ProfileScreen } from '../features/account/ProfileScreen';
@@ -20,6 +21,7 @@ export function ProfileTab(): ReactNode {
       ending={
         <RowGroup>
           <SignOutRow />
+          <ListRow icon={UserRoundX} tone="danger" title={t`Delete account`} href="/profile/delete" />
         </RowGroup>
       }
     >

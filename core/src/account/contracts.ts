@@ -66,6 +66,13 @@ export const updateProfile = endpoint({
   response: profile,
 });
 
+export const deleteAccount = endpoint({
+  method: 'POST',
+  path: '/profile/deletion',
+  summary: 'Delete your account and all its data, with a fresh code from /auth/code',
+  body: z.object({ code: signInCode }),
+});
+
 export const uploadAvatar = endpoint({
   method: 'PUT',
   path: '/profile/avatar',

@@ -5,12 +5,13 @@ import type { Context } from '../../platform/context.ts';
 import { clientOf } from '../../platform/requestLimits.ts';
 import { preparePhoto, uploadedBytes } from '../../platform/uploads.ts';
 import { mailCode, redeemCode } from './codes.ts';
+import { deleteAccount, type WindUp } from './deletion.ts';
 import { assertIsAvatar, changeProfile, profileOf, replaceAvatar } from './profiles.ts';
 import { endSession, forgetExpiredSignIns, signIn } from './sessions.ts';
 
 const AVATAR_PX = 320;
 
-export function registerAccount(api: Api, context: Context): void {
+export function registerAccount(api: Api, context: Context, { windUps }: { windUps: WindUp[] }): void {
   const { db, files, jobs } = context;
 
   api.handle(contracts.requestCode, ({ body: { email, language }, request }) =>
@@ -24,6 +25,11 @@ export function registerAccount(api: Api, context: Context): void {
 
   api.handle(contracts.getProfile, ({ userId }) => profileOf(db, userId));
   api.handle(contracts.updateProfile, ({ userId, body }) => changeProfile(db, userId, body));
+  api.handle(contracts.deleteAccount, async ({ userId, body: { code }, request }) => {
+    const { email } = await profileOf(db, userId);
+    await redeemCode(context, { email, client: clientOf(request) }, code);
+    await deleteAccount(context, userId, windUps);
+  });
 
   api.handle(
     contracts.uploadAvatar,

@@ -23,7 +23,8 @@ export interface Notice {
 
 /** Puts a notice in each inbox and queues its push. Both happen only if the caller's transaction commits. */
 export async function notify({ jobs, clock }: Platform, trx: Database, notice: Notice): Promise<void> {
-  const { topic, route, actorId, collapseKey, ttlSeconds } = notice;
+  // Null, so that a notice does not inherit the actor of the one that it replaces.
+  const { topic, route, actorId = null, collapseKey, ttlSeconds } = notice;
   const shared = { topic, route, actorId, collapseKey, createdAt: clock.now().toISOString() };
 
   for (const userIds of inChunksOf(1000, notice.to.toSorted())) {

@@ -1,0 +1,1 @@
+export { AccountDeletion as default } from '../../../shell/AccountDeletion';

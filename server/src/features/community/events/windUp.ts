@@ -1,0 +1,58 @@
+import { sql, type NotNull } from 'kysely';
+import type { Instant } from '@garage/core/measures/time';
+import { localDayOf } from '@garage/core/providers/localTime';
+import type { Transaction } from '../../../platform/database.ts';
+import type { Platform } from '../../../platform/platform.ts';
+import type { WindUp } from '../../account/deletion.ts';
+import { notBlocked } from '../../chat/blocks.ts';
+import { notify } from '../../notifications/notify.ts';
+import { removePin } from '../../pins/pins.ts';
+
+interface HostedEvent {
+  id: string;
+  authorId: string;
+  startsAt: Instant;
+}
+
+/** Cancels the user's events that are not over. */
+export const windUpEvents: WindUp = async (platform, userId) => {
+  const events = await platform.db
+    .selectFrom('pins')
+    .select(['id', 'authorId', 'startsAt'])
+    .where('authorId', '=', userId)
+    .where('startsAt', 'is not', null)
+    .where('expiresAt', '>', platform.clock.now().toISOString())
+    .$narrowType<{ startsAt: NotNull }>()
+    .execute();
+  for (const event of events) {
+    await removePin(platform, event.id, { beforeRemoval: (_, trx) => tellGuests(platform, trx, event) });
+  }
+};
+
+// The usual notice quotes the title, and so would go with the account. This one gives only the day.
+async function tellGuests(
+  platform: Platform,
+  trx: Transaction,
+  { id, authorId, startsAt }: HostedEvent,
+): Promise<void> {
+  const guests = await trx
+    .selectFrom('rsvps')
+    .select('userId')
+    .where('pinId', '=', id)
+    .where('userId', '<>', authorId)
+    .where(notBlocked(authorId, sql.ref('rsvps.userId')))
+    .execute();
+  const start = new Date(localDayOf(startsAt));
+  await notify(platform, trx, {
+    to: guests.map(({ userId }) => userId),
+    topic: 'events',
+    route: '/community?tab=events',
+    compose(i18n) {
+      const day = start.toLocaleDateString(i18n.locale, { day: 'numeric', month: 'long', timeZone: 'UTC' });
+      return {
+        title: i18n._('An event was cancelled'),
+        body: i18n._('The event on {day} will not take place: its organiser has deleted their account.', { day }),
+      };
+    },
+  });
+}
