@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { uploadAvatar } from '@garage/core/account/contracts';
+import { requestCode, uploadAvatar } from '@garage/core/account/contracts';
 import { runCheck, uploadDamagePhoto } from '@garage/core/assistant/contracts';
 import { bookVisit, completeVisit, confirmVisit, rateVisit } from '@garage/core/booking/contracts';
 import { removeMember } from '@garage/core/community/communities';
@@ -146,7 +146,8 @@ async function assistant({ user, picture }, { vehicleId }) {
   };
 }
 
-async function account({ user, picture }) {
+async function account({ user, friend, picture }) {
+  for (const { call, email } of [user, friend]) await call(requestCode, { body: { email } });
   await user.call(registerPushToken, { body: { token: `ExponentPushToken[${user.username}]` } });
   await user.call(updateNotificationSettings, { body: { topic: 'events', enabled: false } });
   const { avatarId } = await user.call(uploadAvatar, {}, { upload: picture });

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+// PostgreSQL refuses arithmetic that underflows, so one stored place at 1e-323° would fail every query that met it.
+const zeroIfTiny = (degrees: number): number => (Math.abs(degrees) < 1e-12 ? 0 : degrees);
+
+export const latitude = z.number().min(-90).max(90).overwrite(zeroIfTiny);
+export const longitude = z.number().min(-180).max(180).overwrite(zeroIfTiny);
 export const position = z.object({ lat: latitude, lng: longitude });
 export type Position = z.infer<typeof position>;
 

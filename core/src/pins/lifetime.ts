@@ -20,6 +20,6 @@ export function scheduleFault({ kind, startsAt, endsAt }: Schedule, now: Date): 
 
 /** A community pin stays for seven days, and an event or a meetup until its end. */
 export const lifetimeOf = ({ kind, startsAt, endsAt }: Schedule, now: Date): Pick<Pin, 'startsAt' | 'expiresAt'> =>
-  kind !== 'community' && endsAt
-    ? { startsAt, expiresAt: endsAt }
+  kind !== 'community' && startsAt && endsAt
+    ? { startsAt: new Date(startsAt).toISOString(), expiresAt: new Date(endsAt).toISOString() }
     : { startsAt: null, expiresAt: instantAfter(now, COMMUNITY_PIN_MS) };

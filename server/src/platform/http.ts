@@ -17,6 +17,8 @@ export async function createHttpServer({ log, settings }: Context): Promise<Fast
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies,
+    // An address that is malformed or too long fails before any route or error handler is chosen.
+    frameworkErrors: (error, request, reply) => void replyWithError(error, request, reply),
   });
   fastify.setValidatorCompiler(validatorCompiler);
   fastify.setSerializerCompiler(serializerCompiler);

@@ -22,7 +22,10 @@ export async function fileReport(platform: Platform, reporterId: string, report:
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (created) await spend({ db: trx, clock }, REPORTS, reporterId);
+    if (created) return spend({ db: trx, clock }, REPORTS, reporterId);
+
+    const earlier = await trx.selectFrom('reports').select('reporterId').where('id', '=', report.id).executeTakeFirst();
+    if (earlier && earlier.reporterId !== reporterId) throw errors.not_found();
   });
 }
 
