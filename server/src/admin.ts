@@ -24,7 +24,7 @@ Examples:
 The manual is docs/operations.md.`;
 
 const program = new Command('npm run admin --')
-  .description('Operate the server that DATABASE_URL and FILES_DIR name. It can keep running.')
+  .description('Works on DATABASE_URL and FILES_DIR, also while the server runs.')
   .showHelpAfterError()
   .addHelpText('after', EXAMPLES);
 const commands: Commands = {

@@ -42,7 +42,7 @@ export function DeleteAccountScreen({ onDeleted }: { onDeleted: () => Promise<vo
   if (mailing.isSuccess) {
     return (
       <Screen title={t`Delete account`} back="/profile">
-        <Notice tone="warning" text={t`Your account is deleted at once. This cannot be undone.`} />
+        <Notice tone="warning" text={t`Your account will be deleted at once. This cannot be undone.`} />
         <CodeForm
           email={email}
           button={{ label: t`Delete my account`, variant: 'danger' }}

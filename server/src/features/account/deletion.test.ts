@@ -37,7 +37,14 @@ describe('when someone who used every feature deletes their account', () => {
   let scene, before, socket;
 
   beforeAll(async () => {
+    // As Expo does, which leaves tokens in the jobs that check them later.
+    server.notifier.send = async (pushes) => ({
+      deadTokens: [],
+      failures: [],
+      receipts: pushes.map(({ token }) => ({ id: 'ticket', token })),
+    });
     scene = await fillEveryFeature(server);
+    delete server.notifier.send;
     socket = await overhear(server.url, scene.owner);
     const code = await freshCode(scene.owner);
     before = await everyRow(server);
