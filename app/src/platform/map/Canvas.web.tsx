@@ -1,8 +1,9 @@
-import { AttributionControl, type Map as WebMap, type StyleSpecification } from 'maplibre-gl';
+import type { Map as WebMap, StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useColors } from '../../ui/theme';
 import { giveUpOnMaps } from './availability';
 import { LINE_ID, lineLayer, lineThrough, MOVE_MS, stopOf } from './geometry';
+import { mapLibre } from './mapLibre.web';
 import type { CanvasProps } from './types';
 import { AnchoredView } from './web/AnchoredView';
 import { startMap } from './web/startMap';
@@ -53,7 +54,7 @@ export function Canvas(props: CanvasProps): ReactNode {
 
   useEffect(() => {
     if (!map || !hasStreets) return;
-    const credits = new AttributionControl({ compact: true });
+    const credits = new mapLibre.AttributionControl({ compact: true });
     map.addControl(credits, 'top-right');
     return () => void (map.hasControl(credits) && map.removeControl(credits));
   }, [map, hasStreets]);

@@ -5,9 +5,8 @@ import { useIsOnline } from '../connection';
 import { currentLanguage } from '../language';
 import { Canvas } from './Canvas';
 import { Credit } from './Credit';
-import type { Place } from './gazetteer';
 import { labelsInView } from './labels';
-import { mapStyle } from './mapStyle';
+import { mapStyle, type Geography } from './mapStyle';
 import { HereDot, MarkerShape, SELECTED_OFFSET } from './MarkerShape';
 import { PALETTES } from './palettes';
 import { PlaceName } from './PlaceName';
@@ -29,14 +28,14 @@ const overlayOf = ({ id, lat, lng, label, onPress, ...shape }: MapMarker): Overl
 });
 
 export function DrawnMap({
-  places,
+  geography,
   markers = [],
   here,
   outlineOnly,
   tone = 'neutral',
   onMove,
   ...props
-}: MapViewProps & { places: Place[] }): ReactNode {
+}: MapViewProps & { geography: Geography }): ReactNode {
   const { t } = useLingui();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [isStyleBroken, setIsStyleBroken] = useState(false);
@@ -45,11 +44,14 @@ export function DrawnMap({
   const needsSketch = !useIsOnline() || !streets || !areTilesArriving;
   // A street style is drawn for one ground, and the usual ones are light.
   const palette = PALETTES[tone][useColorScheme() === 'dark' && !streets ? 'dark' : 'light'];
-  const style = useMemo(() => mapStyle(palette, places, streets, needsSketch), [palette, places, streets, needsSketch]);
+  const style = useMemo(
+    () => mapStyle(palette, geography, streets, needsSketch),
+    [palette, geography, streets, needsSketch],
+  );
 
   const labels =
     needsSketch && viewport
-      ? labelsInView(places, viewport, here ? [...markers, here] : markers, currentLanguage())
+      ? labelsInView(geography.places, viewport, here ? [...markers, here] : markers, currentLanguage())
       : [];
   const overlays: Overlay[] = [
     ...labels.map(({ name, kind, ...label }) => ({

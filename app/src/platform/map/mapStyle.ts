@@ -4,21 +4,22 @@ import type {
   SourceSpecification,
   StyleSpecification,
 } from '@maplibre/maplibre-react-native';
-import type { Feature, GeoJSON } from 'geojson';
+import type { Feature } from 'geojson';
 import type { Place } from './gazetteer';
-import outline from './outline.json';
+import type { Outline } from './outlineSources';
 import type { Palette } from './palettes';
 import { PLACE_KINDS } from './placeKinds';
+
+/** What every map draws with no network. */
+export interface Geography {
+  outline: Outline;
+  places: Place[];
+}
 
 // Closer than these, the outline would be visibly off: its coast beside a street map's, and its roads beside a pin.
 const COAST_UNTIL_ZOOM = 9;
 const ROADS_UNTIL_ZOOM = 14.5;
 const LAST_ZOOM = 24;
-
-const source = (data: GeoJSON): SourceSpecification => ({ type: 'geojson', data, maxzoom: 12 });
-const areas = (rings: number[][][]): SourceSpecification =>
-  source({ type: 'MultiPolygon', coordinates: rings.map((ring) => [ring]) });
-const lines = (coordinates: number[][][]): SourceSpecification => source({ type: 'MultiLineString', coordinates });
 
 const dotOf = ({ kind, lat, lng }: Place): Feature => ({
   type: 'Feature',
@@ -26,17 +27,7 @@ const dotOf = ({ kind, lat, lng }: Place): Feature => ({
   properties: { kind },
 });
 
-const SOURCES = {
-  'outline-sea': areas(outline.sea),
-  'outline-neighbours': areas(outline.neighbours),
-  'outline-georgia': areas(outline.georgia),
-  'outline-lakes': areas(outline.lakes),
-  'outline-rivers': lines(outline.rivers),
-  'outline-roads': lines(outline.roads),
-  'outline-highways': lines(outline.highways),
-  'outline-built-up': areas(outline.builtUp),
-};
-type SourceId = keyof typeof SOURCES;
+type SourceId = keyof Outline;
 
 const fill = (id: SourceId, color: string): LayerSpecification => ({
   id,
@@ -91,17 +82,21 @@ const sketchLayers = (palette: Palette): LayerSpecification[] => [
 /** The bundled outline, beneath the street style if there is one. The sketch adds rivers, main roads and towns. */
 export function mapStyle(
   palette: Palette,
-  places: Place[],
+  { outline, places }: Geography,
   streets: StyleSpecification | null,
   hasSketch: boolean,
 ): StyleSpecification {
   // Always stated, because on a change of style MapLibre keeps a limit that the new one leaves out.
   const maxzoom = hasSketch ? LAST_ZOOM : COAST_UNTIL_ZOOM;
-  const towns = source({ type: 'FeatureCollection', features: places.map(dotOf) });
+  const towns: SourceSpecification = {
+    type: 'geojson',
+    data: { type: 'FeatureCollection', features: places.map(dotOf) },
+    maxzoom: 12,
+  };
   return {
     ...streets,
     version: 8,
-    sources: { ...SOURCES, 'outline-towns': towns, ...streets?.sources },
+    sources: { ...outline, 'outline-towns': towns, ...streets?.sources },
     layers: [
       {
         id: 'outline-ground',

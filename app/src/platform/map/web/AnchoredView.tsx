@@ -1,8 +1,9 @@
-import { Marker, type Map as WebMap } from 'maplibre-gl';
+import type { Map as WebMap } from 'maplibre-gl';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { View } from 'react-native';
 import { Touchable } from '../../../ui/Touchable';
+import { mapLibre } from '../mapLibre.web';
 import type { Overlay } from '../types';
 
 /** Shows a view in an element that MapLibre keeps over its place. */
@@ -19,7 +20,7 @@ export function AnchoredView({
   const [marker] = useState(() => {
     const element = document.createElement('div');
     Object.assign(element.style, { zIndex, pointerEvents: onPress ? 'auto' : 'none' });
-    return new Marker({ element });
+    return new mapLibre.Marker({ element });
   });
 
   useLayoutEffect(() => void marker.setLngLat([lng, lat]).setOffset([right, down]), [marker, lat, lng, right, down]);

@@ -1,15 +1,14 @@
-import { Map as WebMap, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
+import type { Map as WebMap, MapMouseEvent } from 'maplibre-gl';
 import { stopOf, toPosition, ZOOM_LIMITS } from '../geometry';
+import { mapLibre } from '../mapLibre.web';
 import type { CanvasProps } from '../types';
 
 const LONG_PRESS_MS = 600;
 
-setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
-
 /** Makes an empty map that reports to the latest props. Throws where there is no WebGL. */
 export function startMap(container: HTMLElement, props: () => CanvasProps): WebMap {
   const stop = stopOf(props().camera);
-  const map = new WebMap({
+  const map = new mapLibre.Map({
     container,
     style: { version: 8, sources: {}, layers: [] },
     ...('bounds' in stop ? { bounds: stop.bounds, fitBoundsOptions: { padding: stop.padding } } : stop),

@@ -1,0 +1,2 @@
+/** On a phone, MapLibre is part of the app. */
+export const loadMapLibre = (): Promise<void> => Promise.resolve();
