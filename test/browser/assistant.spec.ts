@@ -1,8 +1,10 @@
+import { completeVisit, confirmVisit, getAppointments } from '@garage/core/booking/contracts';
 import { getPlan } from '@garage/core/plans/contracts';
 import { SAMPLE_COMPLAINTS } from '../../dev/samples/assistant.ts';
 import { importComplaints } from '../../server/src/features/assistant/complaints/import.ts';
 import { asker, MID_MONTH } from '../support/assistant.ts';
 import { photo } from '../support/files.ts';
+import { openWorkshop } from '../support/workshop.ts';
 import { button, chooseFile, field, link, save, stat, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -53,9 +55,13 @@ test('acceptance 6: with ten checks used, the paywall opens and no request is se
   });
 });
 
-test('a symptom is kept through a refusal, answered, applied and taken to a workshop', async ({ server, open }) => {
+test("a symptom is kept through a refusal, answered, applied, and ends as a workshop's entry in the dossier", async ({
+  server,
+  open,
+}) => {
   await importComplaints(server.context.pool, SAMPLE_COMPLAINTS, { areSamples: true });
   const owner = await asker(server, { vehicle: { model: 'Prius' } });
+  const workshop = await openWorkshop(server);
   const devConsole = await open(null, { path: '/dev' });
   const page = await open(owner, { path: '/assistant' });
   const words = 'The brake pedal is 50% soft & sinks';
@@ -87,9 +93,29 @@ test('a symptom is kept through a refusal, answered, applied and taken to a work
     `/providers?kind=workshop&vehicleId=${owner.vehicleId}`,
   );
   await link(page, 'Include the note').click();
-  await expect
-    .poll(() => new URL(page.url()).searchParams.get('note'))
-    .toContain(`${words}\nThe AI assistant suggested: Worn brake pads`);
+  await link(page, /^Didube Motors/).click();
+  await link(page, 'Book').click();
+  await page.getByRole('radiogroup', { name: 'Time' }).getByRole('radio').first().click();
+  await button(page, 'Request booking').click();
+  await expect(text(page, 'Requested')).toBeVisible();
+
+  const {
+    upcoming: [visit],
+  } = await owner.call(getAppointments);
+  expect(visit.note).toContain(`${words}\nThe AI assistant suggested: Worn brake pads`);
+  const params = { appointmentId: visit.id };
+  await workshop.member.call(confirmVisit, { params });
+  await workshop.member.call(completeVisit, {
+    params,
+    body: { title: 'Front brake pads', odometerKm: 90_000, costMinor: 18_000, currency: 'GEL', notes: '' },
+  });
+
+  await page.goto('/inbox');
+  await link(page, /complete/i).click();
+  await link(page, 'See the service record').click();
+  await button(page, 'Vehicle actions').click();
+  await link(page, 'History dossier').click();
+  await expect(stat(page, 'Front brake pads')).toContainText('Confirmed by workshop');
 });
 
 test('damage is assessed from photos, and its part can be applied again once deleted', async ({ server, open }) => {

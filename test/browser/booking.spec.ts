@@ -69,7 +69,7 @@ test('a whole visit: book, confirm, complete, see the record, rate', async ({ se
   await expect(text(desk, 'Completed')).toBeVisible();
 
   await page.reload();
-  await radio(page, 'Past').click();
+  await page.getByRole('tab', { name: 'Past' }).click();
   await expect(text(page, 'We close early today')).toBeVisible();
   await link(page, 'See the service record').click();
   for (const shown of ['Oil and filter', /45,004/, /120\.50/]) await expect(text(page, shown)).toBeVisible();

@@ -1,3 +1,4 @@
+import { getMapArea } from '@garage/core/map/contracts';
 import { getMapStyle } from '@garage/core/map/style';
 import { addVehicle } from '../../dev/records.ts';
 import { button, fill, goOffline, link, save, stat, synced, text } from './support/actions.ts';
@@ -89,6 +90,30 @@ test('no request through save, sync, Navigate and signing out holds a trace of t
   // A colon before the digits makes them the seconds of an instant.
   expect(traffic).not.toMatch(/Mezzanine|Zulu|Pomegranate|(?<![:\d])(41\.69|44\.80)/);
   expect(requests.map((request) => request.url()).filter((url) => !url.includes(server.url))).toEqual([]);
+});
+
+test('the Map tab shows the parked car and leads to it, without asking the server about its place', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.signUp(), { at: CAR });
+  await button(page, 'Save parking').click();
+  await expect(link(page, 'Find my car')).toBeVisible();
+  await walkTo(page, { latitude: CAR.lat + 0.012, longitude: CAR.lng - 0.012, accuracy: 10 });
+  const asked = [];
+  page.on(
+    'request',
+    (request) => request.url().includes(getMapArea.path) && asked.push(new URL(request.url()).searchParams),
+  );
+
+  await link(page, 'Map').click();
+  await expect.poll(() => asked.at(-1)?.get('zoom')).toBe('12');
+  const aroundTheWalker = String(asked.at(-1));
+  asked.length = 0;
+  await carOnMap(page).click();
+  await expect(way(page)).toContainText('Walk south-east');
+  await page.goBack();
+  await expect.poll(() => [...new Set(asked.map(String))]).toEqual([aroundTheWalker]);
 });
 
 test('with location denied, saving is disabled and says why', async ({ server, open }) => {

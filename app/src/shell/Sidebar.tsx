@@ -34,6 +34,7 @@ export function Sidebar(): ReactNode {
         <Text variant="label" color={isHere ? 'accent' : 'text'} grow>
           {t(destination.label)}
         </Text>
+        {destination.badge && <destination.badge />}
       </Touchable>
     );
   };

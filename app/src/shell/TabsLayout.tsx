@@ -31,7 +31,7 @@ function TabBar({ routeName }: { routeName: string | undefined }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
-      {MAIN_TABS.map(({ href, icon, label }) => {
+      {MAIN_TABS.map(({ href, icon, label, badge: Badge }) => {
         const isHere = routeNameOf(href) === routeName;
         return (
           <Touchable
@@ -52,6 +52,11 @@ function TabBar({ routeName }: { routeName: string | undefined }): ReactNode {
             >
               {t(label)}
             </Text>
+            {Badge && (
+              <View style={styles.badge}>
+                <Badge />
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -71,6 +76,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.pill,
     overflow: 'hidden',
   },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: 6 },
   current: { backgroundColor: colors.accentSoft },
   label: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
 }));

@@ -9,6 +9,8 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Upload from 'lucide-react-native/icons/upload';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ComponentType } from 'react';
+import { UnreadTotal } from '../features/chat/UnreadBadge';
 import type { IconType } from '../ui/Icon';
 
 export interface Destination {
@@ -17,6 +19,8 @@ export interface Destination {
   icon: IconType;
   /** The first segments of other addresses that belong under it. */
   covers?: string[];
+  /** Counts what waits there. */
+  badge?: ComponentType;
 }
 
 export const MAIN_TABS: Destination[] = [
@@ -32,7 +36,8 @@ export const MAIN_TABS: Destination[] = [
     href: '/community',
     label: msg`Community`,
     icon: UsersRound,
-    covers: ['chat', 'communities', 'people', 'events', 'help'],
+    covers: ['chat', 'communities', 'people', 'events', 'help', 'report'],
+    badge: UnreadTotal,
   },
   { href: '/profile', label: msg`Profile`, icon: CircleUserRound, covers: ['business'] },
 ];

@@ -72,8 +72,39 @@ export function ChipChoice<Value extends string | number>({
   );
 }
 
+interface ChecksProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value[];
+  onChange: (value: Value[]) => unknown;
+}
+
+/** Any of a few, all in view. */
+export function ChipChecks<Value extends string | number>({
+  label,
+  options,
+  value: chosen,
+  onChange,
+}: ChecksProps<Value>): ReactNode {
+  const toggled = (value: Value): Value[] =>
+    chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
+  return (
+    <Row role="group" aria-label={label} gap="none" wrap style={useStyles().choice}>
+      {options.map(({ value, ...option }) => (
+        <Chip
+          key={value}
+          role="checkbox"
+          {...option}
+          selected={chosen.includes(value)}
+          onPress={() => onChange(toggled(value))}
+        />
+      ))}
+    </Row>
+  );
+}
+
 const useStyles = themed((colors) => ({
-  choice: { columnGap: 8 },
+  choice: { maxWidth: '100%', columnGap: 8 },
   target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.pill },
   chip: {
     minHeight: 36,

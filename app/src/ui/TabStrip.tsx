@@ -1,29 +1,42 @@
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Option } from './Chip';
 import { Text } from './Text';
 import { space, themed, TOUCH_TARGET } from './theme';
 import { Touchable } from './Touchable';
 
+const ROOM_BEFORE_CHOSEN = 120;
+
 interface Props<Value> {
   tabs: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For a screen that has its own padding. */
+  flush?: boolean;
 }
 
 /** Tabs within a screen. They scroll sideways when they do not fit, keeping the chosen one in view. */
-export function TabStrip<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactNode {
+export function TabStrip<Value extends string>({ tabs, value, onChange, flush }: Props<Value>): ReactNode {
   const styles = useStyles();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [offsets] = useState(() => new Map<Value, number>());
-  const reveal = (x = 0, animated = true): void => scroller.current?.scrollTo({ x: Math.max(0, x - 120), animated });
+  // Widths and not offsets, because a browser reports no layout for a tab that is only pushed along by another.
+  const [widths] = useState(() => new Map<Value, number>());
 
-  useEffect(() => {
-    if (offsets.has(value)) reveal(offsets.get(value));
-  }, [offsets, value]);
+  function reveal(animated: boolean): void {
+    const earlier = tabs.slice(
+      0,
+      tabs.findIndex((tab) => tab.value === value),
+    );
+    const offset = earlier.reduce((sum, tab) => sum + (widths.get(tab.value) ?? 0), 0);
+    if (widths.size === tabs.length)
+      scroller.current?.scrollTo({ x: Math.max(0, offset - ROOM_BEFORE_CHOSEN), animated });
+  }
+
+  const onChosen = useEffectEvent(() => reveal(true));
+  useEffect(() => onChosen(), [value]);
 
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, !flush && styles.inset]}>
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
         <View role="tablist" style={styles.tabs}>
           {tabs.map((tab) => (
@@ -33,8 +46,8 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: Props<
               aria-selected={tab.value === value}
               onPress={() => onChange(tab.value)}
               onLayout={({ nativeEvent: { layout } }) => {
-                offsets.set(tab.value, layout.x);
-                if (tab.value === value) reveal(layout.x, false);
+                widths.set(tab.value, layout.width);
+                reveal(false);
               }}
               style={[styles.tab, tab.value === value && styles.selected]}
             >
@@ -50,7 +63,8 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: Props<
 }
 
 const useStyles = themed((colors) => ({
-  strip: { marginHorizontal: space.lg, borderBottomWidth: 1, borderColor: colors.line },
+  inset: { marginHorizontal: space.lg },
+  strip: { borderBottomWidth: 1, borderColor: colors.line },
   tabs: { flexDirection: 'row' },
   tab: {
     minHeight: TOUCH_TARGET,

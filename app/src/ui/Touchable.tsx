@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { pressKeysOf } from './pressKeys';
 
 /** What a control does: run something, or open a screen. */
 export interface Action {
@@ -20,6 +21,7 @@ export function Touchable({ onPress, href, style, disabled, ...props }: Props): 
       role={href ? 'link' : 'button'}
       disabled={disabled}
       {...(href && !disabled ? { href } : {})}
+      {...pressKeysOf(props.role)}
       onPress={(event) => {
         void onPress?.();
         if (!href) return;

@@ -2,8 +2,9 @@ import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { format as formatDate } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
-import { noonOf, type Day } from '@garage/core/measures/days';
+import { dayOf, noonOf, type Day } from '@garage/core/measures/days';
 import { formatMoney, formatNumber } from '@garage/core/measures/format';
+import type { Position } from '@garage/core/measures/geo';
 import type { Language } from '@garage/core/measures/languages';
 import type { Instant } from '@garage/core/measures/time';
 import { fromKm, type DistanceUnit } from '@garage/core/measures/units';
@@ -26,7 +27,11 @@ export const format = {
     metres < 999.5
       ? `${number(metres)}\u00a0${t`m`}`
       : `${number(metres / 1000, metres < 10_000 ? 1 : 0)}\u00a0${t`km`}`,
+  /** With points in every language, as dispatchers and maps take them. */
+  coordinates: ({ lat, lng }: Position, separator = ', '): string => lat.toFixed(5) + separator + lng.toFixed(5),
   day: (day: Day): string => formatDate(noonOf(day), 'd MMM yyyy'),
+  /** The day of an instant, on the device's calendar. */
+  dayAt: (instant: Instant): string => format.day(dayOf(new Date(instant))),
   /** Takes a day or `YYYY-MM`. */
   month: (month: string, pattern = 'LLLL yyyy'): string => formatDate(noonOf(`${month.slice(0, 7)}-01`), pattern),
   time: (instant: Instant): string => formatDate(new Date(instant), 'HH:mm'),

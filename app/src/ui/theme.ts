@@ -51,6 +51,9 @@ const dark: Colors = {
   series: ['#4FB9D6', '#EDAE55', '#9C94E0', '#62C293', '#DB8CB6', '#8496A1'],
 };
 
+/** For what is drawn outside React. Screens use `useColors`. */
+export const SCHEMES = { light, dark };
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 12, card: 16, pill: 999 } as const;
 export const TOUCH_TARGET = 44;

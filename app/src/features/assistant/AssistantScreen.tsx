@@ -1,12 +1,13 @@
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getAllowance } from '@garage/core/assistant/contracts';
 import { useApiQuery } from '../../platform/queries';
 import { Columns, Stack } from '../../ui/layout';
+import { useAddressTab } from '../../ui/navigation';
+import { optionsOf } from '../../ui/options';
 import { Screen } from '../../ui/Screen';
-import { space, useIsDesktop } from '../../ui/theme';
+import { useIsDesktop } from '../../ui/theme';
 import { TabStrip } from '../../ui/TabStrip';
 import { AllowanceMeter } from './AllowanceMeter';
 import { AskButton } from './asking/AskButton';
@@ -16,17 +17,13 @@ import { PastResults } from './results/PastResults';
 import { StopDrivingCard } from './StopDrivingCard';
 import { AllSuggestions } from './suggestions/AllSuggestions';
 
+const TABS = { symptom: msg`Symptoms`, damage: msg`Damage`, suggestions: msg`Suggestions` };
+
 export function AssistantScreen(): ReactNode {
   const { t } = useLingui();
   const isDesktop = useIsDesktop();
   const allowance = useApiQuery(getAllowance, {});
-  const tabs = [
-    { value: 'symptom' as const, label: t`Symptoms` },
-    { value: 'damage' as const, label: t`Damage` },
-    { value: 'suggestions' as const, label: t`Suggestions` },
-  ];
-  const params = useLocalSearchParams<{ tab?: string }>();
-  const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'symptom';
+  const [tab, setTab] = useAddressTab(['symptom', 'damage', 'suggestions']);
 
   // Both forms live here, so that a look at another tab loses nothing.
   const forms = { symptom: useQuestionForm('symptom'), damage: useQuestionForm('damage'), suggestions: null };
@@ -38,9 +35,7 @@ export function AssistantScreen(): ReactNode {
       <AllowanceMeter allowance={allowance} />
       <Columns stackOnPhone>
         <Stack gap="lg">
-          <View style={styles.tabs}>
-            <TabStrip tabs={tabs} value={tab} onChange={(chosen) => router.setParams({ tab: chosen })} />
-          </View>
+          <TabStrip flush tabs={optionsOf(TABS)} value={tab} onChange={setTab} />
           {form ? <QuestionFields key={tab} form={form} /> : <AllSuggestions />}
           {isDesktop && askButton}
         </Stack>
@@ -52,6 +47,3 @@ export function AssistantScreen(): ReactNode {
     </Screen>
   );
 }
-
-// The strip brings its own margins, for screens without padding.
-const styles = StyleSheet.create({ tabs: { marginHorizontal: -space.lg } });

@@ -12,7 +12,6 @@ import { space, themed, TOUCH_TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { DirectionsButton } from '../providers/contactButtons';
 import type { Entry } from './entries';
-import { coordinatesText } from './texts';
 
 interface Props {
   entry: Entry;
@@ -52,7 +51,7 @@ export function Bubble({ entry: { message, unsent, isMine, startsRun }, showsSen
             <Stack gap="none" style={styles.words}>
               <Text variant="strong" color={ink}>{t`Shared location`}</Text>
               <Text variant="caption" color={faintInk} tabular>
-                {coordinatesText(location)}
+                {format.coordinates(location)}
               </Text>
             </Stack>
           </Row>

@@ -1,15 +1,14 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { MAX_UNREAD, type Conversation } from '@garage/core/chat/contracts';
+import type { Conversation } from '@garage/core/chat/contracts';
 import { useProfile } from '../../platform/session';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { radius, space, themed } from '../../ui/theme';
+import { space, themed } from '../../ui/theme';
 import { Touchable, type Action } from '../../ui/Touchable';
 import { RoomAvatar } from './RoomAvatar';
 import { lastActive, summaryOf } from './texts';
+import { UnreadBadge } from './UnreadBadge';
 
 interface Props extends Action {
   conversation: Conversation;
@@ -46,17 +45,7 @@ export function ConversationRow({ conversation, isOpen = false, ...action }: Pro
           <Text variant="label" color={unread > 0 ? 'text' : 'muted'} numberOfLines={1} grow style={styles.preview}>
             {preview()}
           </Text>
-          {unread > 0 && (
-            <View
-              role="img"
-              aria-label={plural(unread, { one: '# unread message', other: '# unread messages' })}
-              style={styles.count}
-            >
-              <Text variant="caption" color="onAccent" tabular style={styles.figure}>
-                {unread < MAX_UNREAD ? unread : `${MAX_UNREAD - 1}+`}
-              </Text>
-            </View>
-          )}
+          <UnreadBadge unread={unread} />
         </Row>
       </Stack>
     </Touchable>
@@ -73,13 +62,4 @@ const useStyles = themed((colors) => ({
   },
   open: { backgroundColor: colors.sunken },
   preview: { fontWeight: '400', paddingVertical: 1 },
-  count: {
-    minWidth: 22,
-    alignItems: 'center',
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
-  },
-  figure: { fontWeight: '700' },
 }));

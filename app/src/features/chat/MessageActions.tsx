@@ -9,6 +9,7 @@ import { removeMessage } from '@garage/core/chat/contracts';
 import { useApiMutation } from '../../platform/queries';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { format } from '../../ui/format';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { ErrorNotice } from '../../ui/states';
@@ -17,7 +18,7 @@ import { toast, toastError } from '../../ui/toast';
 import type { Entry } from './entries';
 import { tellListeners } from './liveSocket';
 import { forgetUnsent } from './outbox';
-import { coordinatesText, summaryOf } from './texts';
+import { summaryOf } from './texts';
 
 interface Props {
   entry: Entry;
@@ -32,7 +33,7 @@ export function MessageActions({ entry: { message, unsent, isMine }, isModerator
   const { id, sender, text, location } = message;
 
   function copy(): void {
-    setStringAsync(location && !text ? coordinatesText(location) : text).then(() => toast(t`Copied`), toastError);
+    setStringAsync(location && !text ? format.coordinates(location) : text).then(() => toast(t`Copied`), toastError);
     onClose();
   }
   function discard(): void {

@@ -1,17 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { LocationProblem } from '../../platform/location/LocationProblem';
 import { useLocation } from '../../platform/location/useLocation';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { format } from '../../ui/format';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
-import { PermissionNotice } from '../../ui/PermissionNotice';
 import { Text } from '../../ui/Text';
 import { sendLocation } from './outbox';
-import { coordinatesText } from './texts';
 
 export function ShareLocationDialog({ roomId, onClose }: { roomId: string; onClose: () => void }): ReactNode {
   const { t } = useLingui();
@@ -26,13 +24,10 @@ export function ShareLocationDialog({ roomId, onClose }: { roomId: string; onClo
   return (
     <Dialog title={t`Share your location`} onClose={onClose}>
       <Text color="muted">{t`Everyone in this chat will see exactly where you are now. It does not follow you.`}</Text>
-      {status === 'denied' && <PermissionNotice text={t`Sharing a location needs access to it.`} />}
-      {status === 'unavailable' && (
-        <Notice tone="warning" text={t`Your position cannot be found. Check that location is switched on.`} />
-      )}
+      <LocationProblem status={status} need={t`Sharing a location needs access to it.`} />
       {fix && (
         <RowGroup>
-          <ListRow icon={MapPin} title={coordinatesText(fix)} subtitle={accuracy && t`Accurate to ${accuracy}`} />
+          <ListRow icon={MapPin} title={format.coordinates(fix)} subtitle={accuracy && t`Accurate to ${accuracy}`} />
         </RowGroup>
       )}
       <Button label={t`Send location`} busy={status === 'locating'} disabled={!fix} onPress={send} />

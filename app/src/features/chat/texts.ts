@@ -2,7 +2,6 @@ import { msg, t } from '@lingui/core/macro';
 import { format as formatDate } from 'date-fns/format';
 import type { Message } from '@garage/core/chat/contracts';
 import { dayOf, daysBetween, type Day } from '@garage/core/measures/days';
-import type { Position } from '@garage/core/measures/geo';
 import type { Instant } from '@garage/core/measures/time';
 import { today } from '../../platform/today';
 import type { ErrorTexts } from '../../ui/errorText';
@@ -12,9 +11,6 @@ export const sendingTexts: ErrorTexts = {
   rate_limited: msg`You are sending too fast. Wait a minute.`,
   not_found: msg`You are no longer in this chat.`,
 };
-
-/** With points, whatever the language: that is how maps take them. */
-export const coordinatesText = ({ lat, lng }: Position): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 export const summaryOf = ({ isRemoved, text }: Message): string =>
   isRemoved ? t`Message removed` : text || t`Shared location`;

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -11,6 +10,7 @@ import { IconButton } from '../../ui/Button';
 import { joined } from '../../ui/format';
 import { RowGroup, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { useAddressTab } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
 import { TabStrip } from '../../ui/TabStrip';
 import { space, useIsDesktop } from '../../ui/theme';
@@ -26,8 +26,7 @@ const TABS = ['chats', 'communities', 'friends', 'events'] as const;
 export function CommunityScreen(): ReactNode {
   const { t } = useLingui();
   const isDesktop = useIsDesktop();
-  const params = useLocalSearchParams<{ tab?: string }>();
-  const tab = TABS.find((name) => name === params.tab) ?? 'chats';
+  const [tab, setTab] = useAddressTab(TABS);
   const [isAddingFriend, setIsAddingFriend] = useState(false);
   const addFriend = (): void => setIsAddingFriend(true);
 
@@ -66,11 +65,7 @@ export function CommunityScreen(): ReactNode {
           )}
         </Stack>
         <View style={styles.fill}>
-          <TabStrip
-            tabs={TABS.map((value) => ({ value, label: labels[value] }))}
-            value={tab}
-            onChange={(chosen) => router.setParams({ tab: chosen })}
-          />
+          <TabStrip tabs={TABS.map((value) => ({ value, label: labels[value] }))} value={tab} onChange={setTab} />
           {tab === 'chats' && <ConversationList />}
           {tab === 'communities' && <CommunityList />}
           {tab === 'friends' && <FriendList onAdd={addFriend} />}

@@ -9,7 +9,7 @@ import { currentLanguage } from '../../platform/language';
 import type { ErrorTexts } from '../../ui/errorText';
 import { useGarage } from '../garage/GarageProvider';
 import { ReadOnly } from '../garage/readOnly';
-import { sendEverything, sendingTexts } from '../transfer/sendEverything';
+import { sendEverything, sendingTexts } from '../garage/sync/sendEverything';
 
 export const pdfTexts: ErrorTexts<typeof dossierErrors> = {
   ...sendingTexts,

@@ -12,7 +12,7 @@ import { AttentionBanner } from './sync/AttentionBanner';
 import { useSyncSummary } from './sync/useSyncSummary';
 import { VehicleCards } from './vehicles/VehicleCards';
 
-/** `above` and `below` hold what later features add to the garage. */
+/** `above` and `below` hold what other features add to the garage. */
 export function GarageScreen({ above, below }: { above: ReactNode; below: ReactNode }): ReactNode {
   const { t } = useLingui();
   return (
@@ -35,7 +35,7 @@ function OwnVehicles(): ReactNode {
   if (vehicles.length > 0) {
     return (
       <>
-        <VehicleCards vehicles={vehicles} hrefOf={ownHref} />
+        <VehicleCards vehicles={vehicles} />
         <Button variant="plain" {...addVehicle} />
       </>
     );
@@ -50,5 +50,3 @@ function OwnVehicles(): ReactNode {
     />
   );
 }
-
-const ownHref = (vehicleId: string): string => `/vehicles/${vehicleId}`;

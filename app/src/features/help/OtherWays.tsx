@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import Phone from 'lucide-react-native/icons/phone';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Card, Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { toast } from '../../ui/toast';
+import { EmergencyCallButton } from '../sos/EmergencyCallButton';
 
 /** The two ways out that need no internet. */
 export function EmergencyButtons(): ReactNode {
@@ -17,14 +16,7 @@ export function EmergencyButtons(): ReactNode {
         <Button variant="secondary" icon={Truck} label={t`Find towing`} href="/sos" />
       </View>
       <View style={styles.half}>
-        <Button
-          variant="dangerSoft"
-          icon={Phone}
-          label={t`Call 112`}
-          onPress={() =>
-            Linking.openURL('tel:112').catch(() => toast(t`This device cannot make calls. Dial 112 on a phone.`))
-          }
-        />
+        <EmergencyCallButton variant="dangerSoft" />
       </View>
     </Row>
   );

@@ -3,7 +3,6 @@ import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { getPoints } from '@garage/core/help/contracts';
 import { POINTS_FOR_HELP } from '@garage/core/help/rules';
-import { dayOf } from '@garage/core/measures/days';
 import { useApiQuery } from '../../platform/queries';
 import { format } from '../../ui/format';
 import { Card, Columns } from '../../ui/layout';
@@ -38,7 +37,7 @@ export function PointsScreen(): ReactNode {
               <ListRow
                 icon={PROBLEMS[reason].icon}
                 title={t(PROBLEMS[reason].label)}
-                subtitle={format.day(dayOf(new Date(createdAt)))}
+                subtitle={format.dayAt(createdAt)}
                 value={<Text variant="figure" color="success">{`+${format.number(amount)}`}</Text>}
               />
             )}

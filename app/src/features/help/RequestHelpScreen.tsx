@@ -9,6 +9,7 @@ import { areaAround, isUnderWay } from '@garage/core/help/rules';
 import { api } from '../../platform/api';
 import { useIsOnline } from '../../platform/connection';
 import { newId } from '../../platform/ids';
+import { LocationProblem } from '../../platform/location/LocationProblem';
 import { useLocation, type Whereabouts } from '../../platform/location/useLocation';
 import { useApiQuery } from '../../platform/queries';
 import { FormScreen } from '../../ui/form/FormScreen';
@@ -16,7 +17,6 @@ import { TextField } from '../../ui/form/TextField';
 import { useForm } from '../../ui/form/useForm';
 import { format } from '../../ui/format';
 import { Notice } from '../../ui/Notice';
-import { PermissionNotice } from '../../ui/PermissionNotice';
 import { Screen } from '../../ui/Screen';
 import { offerNotifications } from '../notifications/device';
 import { locate } from './locate';
@@ -95,18 +95,13 @@ export function RequestHelpScreen(): ReactNode {
 
 function LocationNotice({ status }: Pick<Whereabouts, 'status'>): ReactNode {
   const { t } = useLingui();
-  switch (status) {
-    case 'denied':
-      return <PermissionNotice text={t`Finding drivers near you needs your location.`} />;
-    case 'unavailable':
-      return <Notice tone="warning" text={t(helpTexts.no_fix)} />;
-    default:
-      return (
-        <Notice
-          icon={LocateFixed}
-          title={status === 'located' ? t`Your position is found` : t`Finding your position…`}
-          text={t`Drivers see only an area of about 1 km, until you share more.`}
-        />
-      );
-  }
+  if (status === 'denied' || status === 'unavailable')
+    return <LocationProblem status={status} need={t`Finding drivers near you needs your location.`} />;
+  return (
+    <Notice
+      icon={LocateFixed}
+      title={status === 'located' ? t`Your position is found` : t`Finding your position…`}
+      text={t`Drivers see only an area of about 1 km, until you share more.`}
+    />
+  );
 }

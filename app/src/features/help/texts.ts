@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { helpErrors } from '@garage/core/help/contracts';
+import { NO_FIX_TEXT } from '../../platform/location/LocationProblem';
 import type { ErrorTexts } from '../../ui/errorText';
 
 export const helpTexts: ErrorTexts<typeof helpErrors & { location_denied: never; no_fix: never }> = {
@@ -10,5 +11,5 @@ export const helpTexts: ErrorTexts<typeof helpErrors & { location_denied: never;
   help_own_request: msg`You cannot accept your own request.`,
   help_stood_down: msg`You cannot accept this request a second time.`,
   location_denied: msg`This needs your location, and the app is not allowed to use it.`,
-  no_fix: msg`Your position could not be found. Check that location is switched on, and try again.`,
+  no_fix: NO_FIX_TEXT,
 };

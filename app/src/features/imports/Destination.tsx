@@ -7,13 +7,13 @@ import { TextField } from '../../ui/form/TextField';
 import type { FieldBinding } from '../../ui/form/useForm';
 import { Columns, Stack } from '../../ui/layout';
 import { useVehicles } from '../garage/GarageProvider';
-import { vehicleLabel } from './texts';
+import { vehicleOption } from '../garage/vehicles/vehicleOption';
 import type { Review, TypedDetails } from './useReview';
 
 /** Which vehicle the records go to: one of the owner's, or a new one. */
 export function Destination({ review, found }: { review: Review; found: VehiclePreview }): ReactNode {
   const { t } = useLingui();
-  const own = useVehicles().map(({ vehicle }) => ({ value: vehicle.id, label: vehicleLabel(vehicle) }));
+  const own = useVehicles().map(({ vehicle }) => vehicleOption(vehicle));
   const otherChoices = (review.options.vehicles ?? []).filter(({ key }) => key !== found.key);
   const details = review.detailsOf(found);
   const field = (name: keyof TypedDetails, error: string): FieldBinding<string> => ({

@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { listImports, type PastImport } from '@garage/core/imports/contracts';
-import { dayOf } from '@garage/core/measures/days';
 import { useApiQuery } from '../../platform/queries';
 import { format, joined } from '../../ui/format';
 import { RowGroup, Section } from '../../ui/layout';
@@ -39,10 +38,7 @@ function PastImportRow({ past }: { past: PastImport }): ReactNode {
     <ListRow
       icon={FileSpreadsheet}
       title={fileName}
-      subtitle={joined(
-        plural(records, { one: '# record', other: '# records' }),
-        format.day(dayOf(new Date(importedAt))),
-      )}
+      subtitle={joined(plural(records, { one: '# record', other: '# records' }), format.dayAt(importedAt))}
       controls={<UndoButton past={past} />}
     />
   );

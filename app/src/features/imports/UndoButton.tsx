@@ -7,8 +7,7 @@ import { api } from '../../platform/api';
 import { refresh } from '../../platform/queries';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
-import { errorText } from '../../ui/errorText';
-import { toast } from '../../ui/toast';
+import { toast, toastError } from '../../ui/toast';
 import { useGarage } from '../garage/GarageProvider';
 
 export function UndoButton({
@@ -31,7 +30,7 @@ export function UndoButton({
       toast(t`The import is undone.`);
       onUndone?.();
     },
-    onError: (error) => toast(errorText(error)),
+    onError: (error) => toastError(error),
   });
 
   async function ask(): Promise<void> {

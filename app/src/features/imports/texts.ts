@@ -1,12 +1,10 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 import { ApiError } from '@garage/core/api/errors';
-import { vehicleName, type Vehicle } from '@garage/core/garage/tables';
 import type { importErrors } from '@garage/core/imports/contracts';
 import { IMPORT_LIMITS } from '@garage/core/imports/options';
 import type { FormatName } from '@garage/core/imports/preview';
 import { errorText, type ErrorTexts } from '../../ui/errorText';
-import { joined } from '../../ui/format';
 
 const { tableMb, archiveMb, unpackedMb, rows, columns, tables, vehicles } = IMPORT_LIMITS;
 
@@ -44,6 +42,3 @@ export const FORMAT_LABELS: Record<FormatName, MessageDescriptor> = {
   lubelogger: msg`LubeLogger export`,
   spreadsheet: msg`Spreadsheet`,
 };
-
-/** With its plate, which tells two of one model apart. */
-export const vehicleLabel = (vehicle: Vehicle): string => joined(vehicleName(vehicle), vehicle.plate);

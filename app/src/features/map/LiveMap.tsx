@@ -12,6 +12,7 @@ import { IconButton } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/states';
 import { radius, space, themed } from '../../ui/theme';
 import { toast } from '../../ui/toast';
+import { useCarMarker } from '../parking/useCarMarker';
 import type { Exploring } from './useExploring';
 import { useMarkers } from './useMarkers';
 
@@ -25,6 +26,7 @@ export function LiveMap({ exploring, onLongPress }: Props): ReactNode {
   const styles = useStyles();
   const { location, camera, viewport, select, goTo, onMove } = exploring;
   const { markers, error } = useMarkers(exploring);
+  const car = useCarMarker();
 
   const zoomBy = (steps: number) => () => viewport && goTo(viewport.center, viewport.zoom + steps);
 
@@ -39,7 +41,7 @@ export function LiveMap({ exploring, onLongPress }: Props): ReactNode {
       <MapView
         label={t`Map`}
         camera={camera}
-        markers={markers}
+        markers={car ? [...markers, car] : markers}
         here={location.fix}
         onMove={onMove}
         onPress={() => select(null)}

@@ -32,7 +32,7 @@ export function SearchResults({
 }: Props): ReactNode {
   const { t } = useLingui();
   const language = currentLanguage();
-  const towns = useTownsNamed(text).slice(0, MOST_TOWNS);
+  const towns = useTownsNamed(text, MOST_TOWNS).data ?? [];
   const query = useApiQuery(searchMap, { query: { lat: origin.lat, lng: origin.lng, text } }, { keepPrevious: true });
 
   return (

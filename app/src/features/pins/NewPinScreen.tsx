@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { positionQuery } from '@garage/core/measures/geo';
 import { PIN_KINDS, pinKind } from '@garage/core/pins/contracts';
 import { useLocation } from '../../platform/location/useLocation';
-import { lastAreaOrCountry, ZOOMS } from '../../platform/map/areas';
 import { useCanDrawMap } from '../../platform/map/availability';
-import { MapView } from '../../platform/map/MapView';
+import { PlacePicker } from '../../platform/map/PlacePicker';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { DateField } from '../../ui/form/DateField';
 import { FieldFrame } from '../../ui/form/FieldFrame';
@@ -15,7 +13,7 @@ import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';
 import { Columns } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { radius } from '../../ui/theme';
+import { optionsOf } from '../../ui/options';
 import { PIN_HINTS, PIN_ICONS, PIN_LABELS } from './kinds';
 import { usePinForm } from './usePinForm';
 
@@ -41,7 +39,7 @@ export function NewPinScreen(): ReactNode {
       <ChoiceField
         label={t`Kind`}
         hint={t(PIN_HINTS[kind])}
-        options={PIN_KINDS.map((value) => ({ value, label: t(PIN_LABELS[value]) }))}
+        options={optionsOf(PIN_LABELS, PIN_KINDS)}
         {...form.field('kind')}
       />
       <TextField label={t`Title`} {...form.field('title')} />
@@ -62,25 +60,19 @@ export function NewPinScreen(): ReactNode {
         hint={canDrawMap ? t`Tap the map to choose the place.` : undefined}
         error={form.field('place').error}
       >
-        <View style={canDrawMap && styles.map}>
-          <MapView
-            label={t`Place`}
-            camera={suggested ? { center: suggested, zoom: ZOOMS.street } : lastAreaOrCountry()}
-            markers={
-              place ? [{ id: 'new', ...place, label: t(PIN_LABELS[kind]), icon: PIN_ICONS[kind], selected: true }] : []
-            }
-            onPress={form.field('place').onChange}
-            fallback={
-              <Notice
-                text={t`This device cannot draw a map, so the pin goes where you are, or to the town that you searched for.`}
-              />
-            }
-          />
-        </View>
+        <PlacePicker
+          value={place}
+          onChange={form.field('place').onChange}
+          center={suggested}
+          marker={{ label: t(PIN_LABELS[kind]), icon: PIN_ICONS[kind] }}
+          fallback={
+            <Notice
+              text={t`This device cannot draw a map, so the pin goes where you are, or to the town that you searched for.`}
+            />
+          }
+        />
       </FieldFrame>
       <TextField label={t`Note`} multiline {...form.field('note')} />
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 220, borderRadius: radius.card, overflow: 'hidden' } });

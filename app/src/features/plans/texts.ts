@@ -1,5 +1,4 @@
 import { msg, t } from '@lingui/core/macro';
-import { dayOf } from '@garage/core/measures/days';
 import type { Instant } from '@garage/core/measures/time';
 import type { planErrors } from '@garage/core/plans/contracts';
 import type { ErrorTexts } from '../../ui/errorText';
@@ -12,6 +11,6 @@ export const PLAN_TEXTS: ErrorTexts<typeof planErrors> = {
 
 export function planText(plusUntil: Instant | null): string {
   if (!plusUntil) return t`Free plan`;
-  const endDay = format.day(dayOf(new Date(plusUntil)));
+  const endDay = format.dayAt(plusUntil);
   return t`Plus until ${endDay}`;
 }

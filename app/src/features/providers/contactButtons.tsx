@@ -4,6 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import type { Position } from '@garage/core/measures/geo';
+import { dial } from '../../platform/dial';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { toast } from '../../ui/toast';
 
@@ -16,11 +17,8 @@ interface Props extends Pick<ButtonProps, 'variant' | 'compact'> {
 export function CallButton({ phone, name, ...look }: Props & { phone: string }): ReactNode {
   const { t } = useLingui();
   if (!phone) return null;
-  const call = (): Promise<unknown> =>
-    Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(() =>
-      toast(t`This device cannot make calls. Dial ${phone} on a phone.`),
-    );
-  return <Button label={t`Call`} fullLabel={t`Call ${name}`} icon={Phone} onPress={call} {...look} />;
+
+  return <Button label={t`Call`} fullLabel={t`Call ${name}`} icon={Phone} onPress={() => dial(phone)} {...look} />;
 }
 
 const directionsUrl = ({ lat, lng }: Position): string =>

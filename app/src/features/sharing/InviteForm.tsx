@@ -10,8 +10,8 @@ import { useForm } from '../../ui/form/useForm';
 import { IconTile } from '../../ui/Icon';
 import { Card, Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { UsernameField } from '../account/UsernameField';
 import { sharingTexts } from './texts';
-import { UsernameField } from './UsernameField';
 
 /** One invitation. `draftId` makes its retries count once. */
 export function InviteForm({ draftId, onShared }: { draftId: string; onShared: () => void }): ReactNode {

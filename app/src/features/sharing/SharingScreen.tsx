@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
-import { dayOf } from '@garage/core/measures/days';
 import { endShare, listShares, type Share } from '@garage/core/sharing/contracts';
 import { newId } from '../../platform/ids';
 import { useApiMutation, useApiQuery } from '../../platform/queries';
@@ -51,7 +50,7 @@ function ShareRow({ id, viewer, createdAt }: Share): ReactNode {
   const { t } = useLingui();
   const ending = useApiMutation(endShare, { refreshes: [listShares] });
   const { username } = viewer;
-  const day = format.day(dayOf(new Date(createdAt)));
+  const day = format.dayAt(createdAt);
   const revoke = (): Promise<void> =>
     ending
       .mutateAsync({ params: { shareId: id } })

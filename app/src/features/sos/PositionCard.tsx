@@ -15,16 +15,13 @@ import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { useKeptCars } from './kept';
 
-// With points in every language, as dispatchers and maps take them.
-const coordinatesOf = ({ lat, lng }: Position, separator = ', '): string => lat.toFixed(5) + separator + lng.toFixed(5);
-
 function messageFor(position: Position | null, car: string): string {
-  const coordinates = position ? coordinatesOf(position) : '';
+  const coordinates = position ? format.coordinates(position) : '';
   const lines = [
     t`I need help on the road.`,
     car && t`My car: ${car}`,
     position && t`My position: ${coordinates}`,
-    position && `https://maps.google.com/?q=${coordinatesOf(position, ',')}`,
+    position && `https://maps.google.com/?q=${format.coordinates(position, ',')}`,
   ];
   return lines.filter(Boolean).join('\n');
 }
@@ -55,7 +52,7 @@ export function PositionCard({ location: { fix, status } }: { location: Whereabo
           </Text>
           {fix ? (
             <Text variant="title" tabular selectable>
-              {coordinatesOf(fix)}
+              {format.coordinates(fix)}
             </Text>
           ) : (
             <Text variant="heading">

@@ -1,15 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useLocation } from '../../platform/location/useLocation';
 import { useCanDrawMap } from '../../platform/map/availability';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { space, useIsDesktop } from '../../ui/theme';
-import { toast } from '../../ui/toast';
+import { EmergencyCallButton } from './EmergencyCallButton';
 import { PositionCard } from './PositionCard';
 import { RescuerList } from './RescuerList';
 import { SosMap } from './SosMap';
@@ -22,11 +21,9 @@ export function SosScreen(): ReactNode {
   const location = useLocation({ stepM: 5 });
   const found = useRescuers(location);
 
-  const callEmergency = (): Promise<unknown> =>
-    Linking.openURL('tel:112').catch(() => toast(t`This device cannot make calls. Dial 112 on a phone.`));
   const calls = (
     <>
-      <Button variant="danger" icon={Phone} label={t`Call 112`} onPress={callEmergency} />
+      <EmergencyCallButton variant="danger" />
       <Button
         compact
         variant="dangerSoft"

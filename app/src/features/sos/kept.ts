@@ -1,3 +1,4 @@
+import { areaAround } from '@garage/core/help/rules';
 import { listRescuers } from '@garage/core/map/rescuers';
 import type { Position } from '@garage/core/measures/geo';
 import { HOUR_MS } from '@garage/core/measures/time';
@@ -20,10 +21,8 @@ export const useKeptRescuers = remembered<{ rescuers: ProviderSummary[]; fetched
 });
 
 /** Where to look for help: the position to about a kilometre, or else the best guess. */
-export function searchArea(position: Position | null): Position {
-  const { lat, lng } = position ?? useLastArea.getState().area?.center ?? TBILISI;
-  return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
-}
+export const searchArea = (position: Position | null): Position =>
+  areaAround(position ?? useLastArea.getState().area?.center ?? TBILISI);
 
 export async function fetchRescuers(area: Position): Promise<ProviderSummary[]> {
   const rescuers = await api.call(listRescuers, { query: area });

@@ -12,11 +12,11 @@ import { useForm } from '../../ui/form/useForm';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { toast } from '../../ui/toast';
+import { UsernameField } from '../account/UsernameField';
 import { useGarage } from '../garage/GarageProvider';
 import { AttentionBanner } from '../garage/sync/AttentionBanner';
-import { UsernameField } from '../sharing/UsernameField';
+import { sendEverything } from '../garage/sync/sendEverything';
 import { PersonalPapers } from './PersonalPapers';
-import { sendEverything } from './sendEverything';
 import { transferTexts } from './texts';
 import { WhatGoes } from './WhatGoes';
 

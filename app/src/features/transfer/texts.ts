@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import type { transferErrors } from '@garage/core/transfer/contracts';
 import type { ErrorTexts } from '../../ui/errorText';
 import { accountTexts } from '../account/texts';
-import { sendingTexts } from './sendEverything';
+import { sendingTexts } from '../garage/sync/sendEverything';
 
 export const transferTexts: ErrorTexts<typeof transferErrors> = {
   ...accountTexts,

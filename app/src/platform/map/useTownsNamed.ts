@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { searchText } from '@garage/core/providers/searchText';
 import type { Place } from './gazetteer';
 
@@ -11,8 +11,12 @@ async function loadTowns(): Promise<(Place & { words: string })[]> {
 }
 
 /** The bundled towns and districts with a name that begins so in any alphabet, the largest first. */
-export function useTownsNamed(typed: string): Place[] {
-  const { data: towns = [] } = useQuery({ queryKey: ['gazetteer'], queryFn: loadTowns, staleTime: Infinity });
+export function useTownsNamed(typed: string, limit: number): UseQueryResult<Place[]> {
   const start = ` ${searchText(typed)}`;
-  return towns.filter(({ words }) => words.includes(start));
+  return useQuery({
+    queryKey: ['gazetteer'],
+    queryFn: loadTowns,
+    staleTime: Infinity,
+    select: (towns) => towns.filter(({ words }) => words.includes(start)).slice(0, limit),
+  });
 }

@@ -1,3 +1,5 @@
+import { SCHEMES, type Colors } from '../../ui/theme';
+
 /** Both are also in app.config.ts: the widget's name, and the link's scheme. */
 export const WIDGET_NAME = 'Parking';
 export const WIDGET_LINK = 'garageroadside://parking';
@@ -12,7 +14,9 @@ export interface WidgetContent {
   isFigure: boolean;
 }
 
-export const WIDGET_COLORS = {
-  light: { surface: '#FFFFFF', text: '#0E1B22', muted: '#52626C', accent: '#00607A' },
-  dark: { surface: '#152026', text: '#EDF3F6', muted: '#9DAEB8', accent: '#63C7E2' },
-} as const;
+type WidgetColors = Record<'surface' | 'text' | 'muted' | 'accent', `#${string}`>;
+
+const widgetColorsOf = ({ surface, text, muted, accent }: Colors): WidgetColors =>
+  ({ surface, text, muted, accent }) as WidgetColors;
+
+export const WIDGET_COLORS = { light: widgetColorsOf(SCHEMES.light), dark: widgetColorsOf(SCHEMES.dark) };

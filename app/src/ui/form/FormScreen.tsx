@@ -18,11 +18,21 @@ interface Props {
   onDone?: () => void;
   /** Lets the screen go without a question, as when its record was just deleted. */
   isAbandoned?: boolean;
+  /** The field at fault may be out of view, so Save points to it too. */
+  isLong?: boolean;
   children: ReactNode;
 }
 
 /** A screen that is one form. Save stays in view, and what was typed is never dropped without a question. */
-export function FormScreen({ form, submitLabel, onDone, isAbandoned = false, children, ...screen }: Props): ReactNode {
+export function FormScreen({
+  form,
+  submitLabel,
+  onDone,
+  isAbandoned = false,
+  isLong,
+  children,
+  ...screen
+}: Props): ReactNode {
   const { t } = useLingui();
   const [isDiscarded, setIsDiscarded] = useState(false);
   const isFinished = form.isSubmitted || isAbandoned;
@@ -46,8 +56,12 @@ export function FormScreen({ form, submitLabel, onDone, isAbandoned = false, chi
     if (isFinished) leave();
   }, [isFinished]);
 
+  const failure = isLong && form.hasErrors ? t`Some fields need correcting. They are marked in red.` : form.failure;
   return (
-    <Screen {...screen} footer={<SubmitButton form={form} label={submitLabel ?? t`Save`} busy={isFinished} />}>
+    <Screen
+      {...screen}
+      footer={<SubmitButton form={{ ...form, failure }} label={submitLabel ?? t`Save`} busy={isFinished} />}
+    >
       {children}
     </Screen>
   );

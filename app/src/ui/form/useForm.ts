@@ -18,6 +18,8 @@ export interface FormStatus {
   isDirty: boolean;
   isSubmitting: boolean;
   isSubmitted: boolean;
+  /** Some field shows a complaint. */
+  hasErrors: boolean;
   /** Why the last attempt saved nothing. What was typed stays. */
   failure: string | null;
 }
@@ -81,6 +83,7 @@ export function useForm<Values extends object, Parsed>(options: FormOptions<Valu
     failure,
     isSubmitting,
     isSubmitted,
+    hasErrors: Object.keys(errors).some((name) => name in values),
     isDirty: differences(initial, values).length > 0,
     field: (name) => ({
       value: values[name],

@@ -1,23 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
-import { vehicleName } from '@garage/core/garage/tables';
 import { SelectField } from '../../../ui/form/SelectField';
 import { TextField } from '../../../ui/form/TextField';
-import { joined } from '../../../ui/format';
 import { EmptyState, Loading } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
 import { useIsOnline } from '../../../platform/connection';
 import { useGarageContents, useVehicles } from '../../garage/GarageProvider';
+import { vehicleOption } from '../../garage/vehicles/vehicleOption';
 import { PhotosField } from './PhotosField';
 import type { QuestionForm } from './useQuestionForm';
 
 export function QuestionFields({ form }: { form: QuestionForm }): ReactNode {
   const { t } = useLingui();
-  const options = useVehicles().map(({ vehicle }) => ({
-    value: vehicle.id,
-    label: joined(vehicleName(vehicle), vehicle.plate),
-  }));
+  const options = useVehicles().map(({ vehicle }) => vehicleOption(vehicle));
   const hasSynced = useGarageContents((contents) => contents.hasSynced);
   const isOnline = useIsOnline();
 

@@ -3,7 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { deleteCheck, getCheck } from '@garage/core/assistant/contracts';
-import { dayOf } from '@garage/core/measures/days';
 import { api } from '../../../platform/api';
 import { useApiQuery } from '../../../platform/queries';
 import { IconButton } from '../../../ui/Button';
@@ -38,7 +37,7 @@ export function ResultScreen(): ReactNode {
   return (
     <Screen
       title={!check ? t`Result` : check.mode === 'damage' ? t`Damage check` : t`Symptom check`}
-      subtitle={check && joined(check.vehicleName, format.day(dayOf(new Date(check.createdAt))))}
+      subtitle={check && joined(check.vehicleName, format.dayAt(check.createdAt))}
       back="/assistant"
       width="wide"
       actions={

@@ -1,15 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { getAppointments, type Appointment } from '@garage/core/booking/contracts';
 import { useApiQuery } from '../../../platform/queries';
 import { Button } from '../../../ui/Button';
-import { ChipChoice } from '../../../ui/Chip';
 import { Columns, Section, Stack } from '../../../ui/layout';
+import { useAddressTab } from '../../../ui/navigation';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState, Loaded } from '../../../ui/states';
+import { TabStrip } from '../../../ui/TabStrip';
 import { useIsDesktop } from '../../../ui/theme';
 import { AppointmentCard } from './AppointmentCard';
 
@@ -18,7 +18,7 @@ type Tab = 'upcoming' | 'past';
 export function AppointmentsScreen(): ReactNode {
   const { t } = useLingui();
   const isDesktop = useIsDesktop();
-  const tab: Tab = useLocalSearchParams().tab === 'past' ? 'past' : 'upcoming';
+  const [tab, setTab] = useAddressTab<Tab>(['upcoming', 'past']);
   const query = useApiQuery(getAppointments, {}, { refetchInterval: 15_000 });
   const tabs = [
     { value: 'upcoming' as const, label: t`Upcoming` },
@@ -34,14 +34,7 @@ export function AppointmentsScreen(): ReactNode {
       actions={isDesktop && find}
       footer={!isDesktop && find}
     >
-      {!isDesktop && (
-        <ChipChoice
-          label={t`Appointments`}
-          options={tabs}
-          value={tab}
-          onChange={(next) => router.setParams({ tab: next })}
-        />
-      )}
+      {!isDesktop && <TabStrip flush tabs={tabs} value={tab} onChange={setTab} />}
       <Loaded query={query}>
         {(lists) =>
           isDesktop ? (

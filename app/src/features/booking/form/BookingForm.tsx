@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { bookVisit, getSlots, MAX_NOTE_LENGTH } from '@garage/core/booking/contracts';
-import { vehicleName, type Vehicle } from '@garage/core/garage/tables';
+import type { Vehicle } from '@garage/core/garage/tables';
 import type { ProviderPage } from '@garage/core/providers/listing';
 import { api } from '../../../platform/api';
 import { newId } from '../../../platform/ids';
@@ -14,6 +14,7 @@ import { useForm } from '../../../ui/form/useForm';
 import { joined } from '../../../ui/format';
 import { toast } from '../../../ui/toast';
 import { useGarage } from '../../garage/GarageProvider';
+import { vehicleOption } from '../../garage/vehicles/vehicleOption';
 import { useBookingWish } from '../../providers/bookingWish';
 import { providerName } from '../../providers/kinds';
 import { durationText, priceFromText } from '../../providers/texts';
@@ -76,11 +77,7 @@ export function BookingForm({ provider, vehicles }: { provider: ProviderPage; ve
           form.field('slotStart').onChange('');
         }}
       />
-      <SelectField
-        label={t`Vehicle`}
-        options={vehicles.map((vehicle) => ({ value: vehicle.id, label: joined(vehicleName(vehicle), vehicle.plate) }))}
-        {...form.field('vehicleId')}
-      />
+      <SelectField label={t`Vehicle`} options={vehicles.map(vehicleOption)} {...form.field('vehicleId')} />
       <SlotField providerId={provider.id} serviceId={serviceId} {...form.field('slotStart')} />
       <TextField
         label={t`Note`}

@@ -6,9 +6,9 @@ import { refresh } from '../../../platform/queries';
 import { useProfile } from '../../../platform/session';
 import { Dialog } from '../../../ui/Dialog';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
-import { TextField } from '../../../ui/form/TextField';
 import { useForm } from '../../../ui/form/useForm';
 import { toast } from '../../../ui/toast';
+import { UsernameField } from '../../account/UsernameField';
 import { communityTexts } from '../texts';
 
 export function AddFriendDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -27,11 +27,10 @@ export function AddFriendDialog({ onClose }: { onClose: () => void }): ReactNode
   });
   return (
     <Dialog title={t`Add a friend`} onClose={onClose}>
-      <TextField
+      <UsernameField
         label={t`Username`}
         hint={t`They find it in their Profile. Yours is @${ownName}.`}
-        autoCapitalize="none"
-        autoCorrect={false}
+
         autoFocus
         {...form.field('username')}
       />

@@ -4,7 +4,6 @@ import { getPerson, listContacts, requestFriend } from '@garage/core/community/p
 import { api } from '../../../platform/api';
 import { useApiQuery } from '../../../platform/queries';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
-import { TextField } from '../../../ui/form/TextField';
 import { useForm } from '../../../ui/form/useForm';
 import { Card } from '../../../ui/layout';
 import { List } from '../../../ui/List';
@@ -14,6 +13,7 @@ import { Screen } from '../../../ui/Screen';
 import { Loaded } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
 import { Avatar } from '../../account/Avatar';
+import { UsernameField } from '../../account/UsernameField';
 import { communityTexts } from '../texts';
 import { goToChatWith, useOpenChat } from './useOpenChat';
 
@@ -34,7 +34,7 @@ export function NewChatScreen(): ReactNode {
         header={
           <>
             <Card>
-              <TextField label={t`Username`} autoCapitalize="none" autoCorrect={false} {...form.field('username')} />
+              <UsernameField label={t`Username`} {...form.field('username')} />
               <SubmitButton form={form} label={t`Open chat`} />
             </Card>
             <Text variant="heading" role="heading" aria-level={2}>{t`Friends`}</Text>

@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { Dossier } from '@garage/core/dossier/schemas';
 import { vehicleName } from '@garage/core/garage/tables';
-import { fromKm } from '@garage/core/measures/units';
 import { format, joined } from '../../../ui/format';
 import { Card, Columns, Divider, Row, Stack } from '../../../ui/layout';
 import { Stat } from '../../../ui/Stat';
 import { Text } from '../../../ui/Text';
 import { FUEL_TYPE_LABELS } from '../../garage/labels';
+import { OdometerStat } from '../../garage/vehicles/OdometerStat';
 import { Plate } from '../../garage/vehicles/Plate';
 
 /** Which vehicle it is, and its figures. */
@@ -41,11 +41,7 @@ export function Summary({ dossier, photo }: { dossier: Dossier; photo: ReactNode
       </Row>
       <Divider />
       <Columns>
-        <Stat
-          label={t`Odometer`}
-          value={odometerKm === null ? '—' : format.number(fromKm(odometerKm, distanceUnit))}
-          unit={odometerKm === null ? undefined : format.distanceUnit(distanceUnit)}
-        />
+        <OdometerStat km={odometerKm} unit={distanceUnit} />
         <Stat label={t`On record since`} value={recordedSince ? format.day(recordedSince) : '—'} />
       </Columns>
       <Columns>

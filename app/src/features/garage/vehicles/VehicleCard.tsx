@@ -1,15 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, use, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { vehicleName, type VehicleRecords } from '@garage/core/garage/tables';
-import { fromKm } from '@garage/core/measures/units';
 import { useToday } from '../../../platform/today';
 import { Button } from '../../../ui/Button';
-import { format } from '../../../ui/format';
 import { Icon } from '../../../ui/Icon';
 import { Card, Columns, Row, Stack } from '../../../ui/layout';
-import { Stat } from '../../../ui/Stat';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -17,18 +14,12 @@ import { figures } from '../figures';
 import { AverageConsumption } from '../fuel/AverageConsumption';
 import { formHref, KINDS } from '../kinds';
 import { FUEL_TYPE_LABELS } from '../labels';
-import { ReadOnly } from '../readOnly';
 import { NextDue } from '../reminders/NextDue';
+import { OdometerStat } from './OdometerStat';
 import { Plate } from './Plate';
 import { VehiclePhoto } from './VehiclePhoto';
 
-export const VehicleCard = memo(function VehicleCard({
-  records,
-  href,
-}: {
-  records: VehicleRecords;
-  href: string;
-}): ReactNode {
+export const VehicleCard = memo(function VehicleCard({ records }: { records: VehicleRecords }): ReactNode {
   const { t } = useLingui();
   const { vehicle } = records;
   const name = vehicleName(vehicle);
@@ -37,7 +28,7 @@ export const VehicleCard = memo(function VehicleCard({
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <Touchable href={href} style={styles.summary}>
+      <Touchable href={`/vehicles/${vehicle.id}`} style={styles.summary}>
         <Row>
           <VehiclePhoto photoId={vehicle.photoId} />
           <Stack gap="xs" grow>
@@ -54,24 +45,18 @@ export const VehicleCard = memo(function VehicleCard({
           <Icon icon={ChevronRight} />
         </Row>
         <Columns>
-          <Stat
-            label={t`Odometer`}
-            value={odometer === null ? '—' : format.number(fromKm(odometer, vehicle.distanceUnit))}
-            unit={odometer === null ? undefined : format.distanceUnit(vehicle.distanceUnit)}
-          />
+          <OdometerStat km={odometer} unit={vehicle.distanceUnit} />
           <AverageConsumption vehicle={vehicle} summary={figures.fuel(records).summaries[0]} />
         </Columns>
         {nextDue && <NextDue item={nextDue} unit={vehicle.distanceUnit} />}
       </Touchable>
-      {!use(ReadOnly) && (
-        <Button
-          compact
-          variant="secondary"
-          icon={KINDS.fuelLogs.icon}
-          label={t(KINDS.fuelLogs.add)}
-          href={formHref(vehicle.id, 'fuelLogs')}
-        />
-      )}
+      <Button
+        compact
+        variant="secondary"
+        icon={KINDS.fuelLogs.icon}
+        label={t(KINDS.fuelLogs.add)}
+        href={formHref(vehicle.id, 'fuelLogs')}
+      />
     </Card>
   );
 });

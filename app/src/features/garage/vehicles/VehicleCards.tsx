@@ -9,13 +9,7 @@ import { VehicleCard } from './VehicleCard';
 const CELL = { flex: 1 };
 
 /** One column of cards on a phone, two on a desktop. */
-export function VehicleCards({
-  vehicles,
-  hrefOf,
-}: {
-  vehicles: VehicleRecords[];
-  hrefOf: (vehicleId: string) => string;
-}): ReactNode {
+export function VehicleCards({ vehicles }: { vehicles: VehicleRecords[] }): ReactNode {
   const columns = useIsDesktop() ? 2 : 1;
   return (
     <Stack gap="lg">
@@ -23,7 +17,7 @@ export function VehicleCards({
         <Row key={index} gap="lg" align="stretch">
           {row.map((records) => (
             <View key={records.vehicle.id} style={CELL}>
-              <VehicleCard records={records} href={hrefOf(records.vehicle.id)} />
+              <VehicleCard records={records} />
             </View>
           ))}
           {row.length < columns && <View style={CELL} />}

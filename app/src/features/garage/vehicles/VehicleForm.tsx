@@ -51,6 +51,7 @@ export function VehicleForm({ draft, records, onSaved }: Props): ReactNode {
   return (
     <FormScreen
       form={form}
+      isLong
       title={records ? t`Edit vehicle` : t`Add vehicle`}
       back="/"
       isAbandoned={isDeleted}

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { vehicleName, type VehicleRecords } from '@garage/core/garage/tables';
 import { runningCosts } from '@garage/core/imports/compare/runningCosts';
 import { DEFAULT_CURRENCY } from '@garage/core/measures/money';
-import { Chip, ChipChoice } from '../../../ui/Chip';
+import { ChipChecks, ChipChoice } from '../../../ui/Chip';
 import { Row, Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
@@ -17,7 +17,6 @@ import { FuelCharts } from './FuelCharts';
 import { usePeriodChoice } from './usePeriodChoice';
 
 const METRIC = { distanceUnit: 'km', volumeUnit: 'l', consumptionUnit: 'l_100km' } as const;
-const CHIPS = { columnGap: 8 };
 
 export function CompareScreen(): ReactNode {
   const { t } = useLingui();
@@ -43,8 +42,8 @@ function SideBySide({ garage }: { garage: VehicleRecords[] }): ReactNode {
   const [hidden, setHidden] = useState<string[]>([]);
   const [chosenCurrency, setChosenCurrency] = useState<string>();
   const { from, to, periodChoice } = usePeriodChoice();
-  const toggle = (id: string): void =>
-    setHidden(hidden.includes(id) ? hidden.filter((other) => other !== id) : [...hidden, id]);
+  const allExcept = (ids: string[]): string[] =>
+    garage.map(({ vehicle }) => vehicle.id).filter((id) => !ids.includes(id));
 
   const vehicles = useMemo(() => {
     const shown = garage.filter(({ vehicle }) => !hidden.includes(vehicle.id));
@@ -66,17 +65,12 @@ function SideBySide({ garage }: { garage: VehicleRecords[] }): ReactNode {
       <Stack gap="xs">
         {periodChoice}
         <Row wrap gap="none" justify="space-between">
-          <Row role="group" aria-label={t`Vehicles`} wrap gap="none" style={[CHIPS, { flexShrink: 1 }]}>
-            {garage.map(({ vehicle }) => (
-              <Chip
-                key={vehicle.id}
-                role="checkbox"
-                label={vehicleName(vehicle)}
-                selected={!hidden.includes(vehicle.id)}
-                onPress={() => toggle(vehicle.id)}
-              />
-            ))}
-          </Row>
+          <ChipChecks
+            label={t`Vehicles`}
+            options={garage.map(({ vehicle }) => ({ value: vehicle.id, label: vehicleName(vehicle) }))}
+            value={allExcept(hidden)}
+            onChange={(shown) => setHidden(allExcept(shown))}
+          />
           {currencies.length > 1 && (
             <ChipChoice
               label={t`Currency`}

@@ -18,7 +18,7 @@ import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
 import { useVehicles } from '../../garage/GarageProvider';
 import { KINDS } from '../../garage/kinds';
-import { vehicleLabel } from '../texts';
+import { vehicleOption } from '../../garage/vehicles/vehicleOption';
 import { useDownload } from './useDownload';
 
 export function ExportScreen(): ReactNode {
@@ -62,7 +62,7 @@ function Downloads(): ReactNode {
               label={t`What to export`}
               options={[
                 { value: 'all', label: t`The whole garage` },
-                ...vehicles.map(({ vehicle }) => ({ value: vehicle.id, label: vehicleLabel(vehicle) })),
+                ...vehicles.map(({ vehicle }) => vehicleOption(vehicle)),
               ]}
               value={chosen?.vehicle.id ?? 'all'}
               onChange={setScope}

@@ -5,9 +5,9 @@ import { api } from '../../../platform/api';
 import { handOver } from '../../../platform/files/showing';
 import { today } from '../../../platform/today';
 import type { ButtonProps } from '../../../ui/Button';
-import { errorText } from '../../../ui/errorText';
-import { toast } from '../../../ui/toast';
+import { toastError } from '../../../ui/toast';
 import { useGarage } from '../../garage/GarageProvider';
+import { sendEverything, sendingTexts } from '../../garage/sync/sendEverything';
 
 type Content = Table | 'archive';
 
@@ -16,10 +16,10 @@ export function useDownload(
   vehicle: Vehicle | undefined,
   separator: Separator,
 ): (content: Content) => Pick<ButtonProps, 'onPress' | 'busy'> {
-  const { sync } = useGarage();
+  const garage = useGarage();
   const download = useMutation({
     async mutationFn(content: Content) {
-      await sync.syncNow();
+      await sendEverything(garage);
       const query = { vehicleId: vehicle?.id, separator };
       const name = `${vehicle ? vehicleName(vehicle) : 'Garage'} ${today()}`;
       if (content === 'archive')
@@ -27,7 +27,7 @@ export function useDownload(
       const csv = await api.download(exportTable, { params: { table: content }, query });
       return handOver(csv, `${name} ${CSV_NAMES[content]}`, 'text/csv');
     },
-    onError: (error) => toast(errorText(error)),
+    onError: (error) => toastError(error, sendingTexts),
   });
   return (content) => ({
     onPress: () => download.mutate(content),

@@ -22,7 +22,7 @@ export function NavigateScreen({ pin }: { pin: ParkingPin }): ReactNode {
   const { t } = useLingui();
   const car = positionOf(pin);
   const walker = useLocation({ stepM: 0, enabled: car !== null });
-  const parkHere = useParkHere(walker.fix);
+  const parkHere = useParkHere();
   const isDenied = walker.status === 'denied';
   const canGuide = car !== null && !isDenied;
   const time = format.dayAndTime(pin.savedAt);

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { positionOf, type ParkingDetails, type ParkingPin } from '@garage/core/parking/pin';
 import { locationPermission } from '../../../platform/location/gps';
-import type { Fix } from '../../../platform/location/types';
 import { requestLocation } from '../../../platform/location/useLocation';
 import { changePin, removePin } from '../../../store/parking/savedPin';
 import { ACTION_TOAST_MS, toast, toastError } from '../../../ui/toast';
@@ -16,11 +15,11 @@ const undoTo = (pin: ParkingPin): Parameters<typeof toast>[1] => ({
 });
 
 /** Asks for location if need be, saves where the device is, and says so. Refused, it saves nothing. */
-export async function saveParking(details: ParkingDetails, followed?: Fix | null): Promise<void> {
+export async function saveParking(details: ParkingDetails): Promise<void> {
   const isAllowed = (await locationPermission()) === 'granted' || (await requestLocation()) === 'granted';
   if (!isAllowed) return;
 
-  const drop = await dropPin(details, followed);
+  const drop = await dropPin(details);
   // After a second tap while it is on offer, Undo must still lead to the pin that the first tap replaced.
   if (lastDrop?.replaced && isRepeat(lastDrop, drop)) drop.replaced = lastDrop.replaced;
   lastDrop = drop;

@@ -1,6 +1,5 @@
 import type { ParkingDetails, ParkingPin } from '@garage/core/parking/pin';
 import { newId } from '../../../platform/ids';
-import type { Fix } from '../../../platform/location/types';
 import { amendPin, changePin, useSavedPin } from '../../../store/parking/savedPin';
 import { toastError } from '../../../ui/toast';
 import { locateCar, stopLocating, useLocating } from './locateCar';
@@ -18,18 +17,15 @@ useSavedPin.subscribe(({ pin }, before) => {
   if (before.pin?.id === locatedId && pin?.id !== locatedId) stopLocating();
 });
 
-/**
- * Saves a pin with the first fix, or after a short wait with none. Better fixes go on sharpening it.
- * `followed` is the last fix of a screen that is following the device already.
- */
-export async function dropPin(details: ParkingDetails, followed?: Fix | null): Promise<Drop> {
+/** Saves a pin with the first fix, or after a short wait with none. Better fixes go on sharpening it. */
+export async function dropPin(details: ParkingDetails): Promise<Drop> {
   const id = newId();
   let pin: ParkingPin = { ...details, id, lat: null, lng: null, accuracyM: null, savedAt: new Date().toISOString() };
   let isWaiting = true;
 
   await new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, WAIT_FOR_FIX_MS);
-    locateCar(id, followed ?? null, (position) => {
+    locateCar(id, (position) => {
       if (!isWaiting) return void amendPin(id, position).catch(toastError);
       pin = { ...pin, ...position };
       clearTimeout(timer);

@@ -20,10 +20,8 @@ const isStale = ({ takenAt }: Fix): boolean => Platform.OS !== 'web' && Date.now
 const positionIn = ({ lat, lng, accuracyM }: Fix): MeasuredPosition => ({ lat, lng, accuracyM });
 
 /** Reports each fix that places the car better than the last, until the GPS has settled. */
-export function locateCar(pinId: string, followed: Fix | null, onBetter: (position: MeasuredPosition) => void): void {
-  // Beside a watch that is running, a browser tells a new one nothing until the device moves.
+export function locateCar(pinId: string, onBetter: (position: MeasuredPosition) => void): void {
   stopLocating();
-  if (followed && !isStale(followed)) onBetter(positionIn(followed));
 
   const tappedAt = Date.now();
   let best: Sighting | null = null;

@@ -11,7 +11,7 @@ import {
   type WeeklyHours,
 } from '@garage/core/providers/hours';
 import { Button, IconButton } from '../../../ui/Button';
-import { Chip, ChipChoice } from '../../../ui/Chip';
+import { ChipChecks, ChipChoice } from '../../../ui/Chip';
 import { Dialog } from '../../../ui/Dialog';
 import { DateField } from '../../../ui/form/DateField';
 import { FieldFrame } from '../../../ui/form/FieldFrame';
@@ -88,17 +88,12 @@ export function HoursDialog({ hours, weekday, onChange, onClose }: Props): React
         </Stack>
       )}
       <FieldFrame label={t`On these days`}>
-        <Row gap="xs" wrap>
-          {hours.map((_, day) => (
-            <Chip
-              key={day}
-              role="checkbox"
-              label={weekdayName(day, 'EEE')}
-              selected={days.includes(day)}
-              onPress={() => setDays(days.includes(day) ? days.filter((other) => other !== day) : [...days, day])}
-            />
-          ))}
-        </Row>
+        <ChipChecks
+          label={t`On these days`}
+          options={hours.map((_, day) => ({ value: day, label: weekdayName(day, 'EEE') }))}
+          value={days}
+          onChange={setDays}
+        />
       </FieldFrame>
       <Button
         label={t`Done`}

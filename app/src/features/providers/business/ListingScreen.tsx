@@ -30,6 +30,7 @@ function ListingForm({ listing }: { listing?: ProviderPage }): ReactNode {
   return (
     <FormScreen
       form={form}
+      isLong
       title={listing ? t`Edit listing` : t`Create a listing`}
       back="/business"
       submitLabel={listing ? undefined : t`Send for approval`}

@@ -30,7 +30,7 @@ const valuesOf = (listing?: ProviderPage): Values => ({
 export function useListingForm(listing?: ProviderPage): Form<Values> {
   const { t } = useLingui();
   const [id] = useState(newId);
-  const form = useForm<Values, ListingFields>({
+  return useForm<Values, ListingFields>({
     initial: valuesOf(listing),
     schema: listing ? listingFields : proposeListing.body,
     texts: PROVIDER_TEXTS,
@@ -44,7 +44,4 @@ export function useListingForm(listing?: ProviderPage): Form<Values> {
         ? api.call(updateListing, { params: { providerId: listing.id }, body })
         : api.call(proposeListing, { body: { ...body, id, evidence } }),
   });
-  // The form is longer than a screen, so the field at fault may be out of view.
-  const hasErrors = (Object.keys(form.values) as (keyof Values)[]).some((name) => form.field(name).error);
-  return hasErrors ? { ...form, failure: t`Some fields need correcting. They are marked in red.` } : form;
 }

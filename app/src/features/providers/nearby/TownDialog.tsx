@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { useQuery } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { searchText } from '@garage/core/providers/searchText';
 import { currentLanguage } from '../../../platform/language';
+import { useTownsNamed } from '../../../platform/map/useTownsNamed';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { Input } from '../../../ui/form/TextField';
@@ -16,22 +15,10 @@ import type { Origin, Town } from './useOrigin';
 
 const TOWNS_SHOWN = 6;
 
-async function loadTowns(): Promise<Town[]> {
-  const { PLACES } = await import('../../../platform/map/gazetteer');
-  return PLACES.filter(({ kind }) => kind !== 'country' && kind !== 'sea' && kind !== 'district');
-}
-
-function named(towns: Town[], typed: string): Town[] {
-  const start = ` ${searchText(typed)}`;
-  return towns
-    .filter(({ names }) => ` ${searchText(Object.values(names).join(' '))}`.includes(start))
-    .slice(0, TOWNS_SHOWN);
-}
-
 export function TownDialog({ origin, onClose }: { origin: Origin; onClose: () => void }): ReactNode {
   const { t } = useLingui();
   const [typed, setTyped] = useState('');
-  const query = useQuery({ queryKey: ['towns'], queryFn: loadTowns, select: (towns) => named(towns, typed) });
+  const query = useTownsNamed(typed, TOWNS_SHOWN);
 
   function choose(town: Town | null): void {
     origin.choose(town);

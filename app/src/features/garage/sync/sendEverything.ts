@@ -1,8 +1,8 @@
 import { msg } from '@lingui/core/macro';
 import { ApiError } from '@garage/core/api/errors';
-import { deleteRecord } from '../../store/garage/edits';
-import type { OpenGarage } from '../../store/garage/openGarage';
-import type { ErrorTexts } from '../../ui/errorText';
+import { deleteRecord } from '../../../store/garage/edits';
+import type { OpenGarage } from '../../../store/garage/openGarage';
+import type { ErrorTexts } from '../../../ui/errorText';
 
 export const sendingTexts: ErrorTexts = {
   unsent_changes: msg`Some of your changes have not reached the server yet. Try again in a moment.`,
