@@ -32,7 +32,8 @@ test('two drivers become friends, chat, share a location, and one blocks the oth
   await button(first, 'Share your location').click();
   await button(first, 'Send location').click();
 
-  await link(second, /2 unread messages/).click();
+  await expect(link(second, /^Community.*2 unread messages/)).toBeVisible();
+  await link(second, /^first.*2 unread messages/).click();
   await expect(bubble(second, 'New messages')).toBeVisible();
   await expect(bubble(second, '41.71510, 44.78710')).toBeVisible();
   await expect(button(second, 'Directions to first')).toBeVisible();
@@ -127,6 +128,10 @@ test('older pages load, and an unsent message survives a restart while missed on
   await say(friend, roomId, 'While you were away');
   await goOnline(page);
   await expect(bubble(page, 'While you were away')).toBeVisible();
+  await page.goto('/profile');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 message was not sent and will be lost.');
+  await page.goto(`/chat/${roomId}`);
   await button(page, 'Retry sending').click();
   await expect
     .poll(() => server.db.selectFrom('messages').select('text').where('senderId', '=', driver.id).execute())

@@ -79,7 +79,7 @@ test('no request through save, sync, Navigate and signing out holds a trace of t
   await expect(page.getByRole('dialog')).toContainText('parking spot is saved only on this device');
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Send code')).toBeVisible();
-  await link(page, 'Find my car').click();
+  await button(page, 'Find my car').click();
   await expect(text(page, 'No parking saved')).toBeVisible();
 
   const sent = requests.map((request) => [request.url(), JSON.stringify(request.headers()), request.postData()]);

@@ -9,7 +9,7 @@ test('a driver opens an unread chat, answers with words and a location, and gets
   const roomId = await addDirectChat(friend, driver);
   await say(friend, roomId, 'Where are you?');
   await launch(driver, '/community');
-  await screen.findByLabelText('1 unread message');
+  await screen.findAllByLabelText('1 unread message');
   await tap(/Where are you/);
 
   await type({ Message: 'At the pump' });

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { signOut } from '@garage/core/account/contracts';
+import { useOutbox } from '../features/chat/outbox';
 import { useGarage } from '../features/garage/GarageProvider';
 import { api } from '../platform/api';
 import { readPin } from '../store/parking/savedPin';
@@ -21,11 +22,17 @@ export function SignOutRow(): ReactNode {
   async function losses(): Promise<string[]> {
     const { unsent, attention } = garage.contents.getState();
     const changes = unsent + attention.length;
+    const messages = useOutbox.getState().unsent.length;
     return [
       changes > 0 &&
         plural(changes, {
           one: '# change has not reached the server and will be lost.',
           other: '# changes have not reached the server and will be lost.',
+        }),
+      messages > 0 &&
+        plural(messages, {
+          one: '# message was not sent and will be lost.',
+          other: '# messages were not sent and will be lost.',
         }),
       (await readPin()) !== null && t`Your parking spot is saved only on this device and will be lost.`,
     ].filter((sentence) => sentence !== false);

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -15,6 +15,8 @@ export function TabsLayout(): ReactNode {
   const isDesktop = useIsDesktop();
   return (
     <Tabs
+      // A browser's Back retraces the tabs. Android's leads to the first.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false, sceneStyle: useStyles().scene }}
       tabBar={({ state }) => !isDesktop && <TabBar routeName={state.routes[state.index]?.name} />}
     >

@@ -38,3 +38,10 @@ export const useVehicles = (): VehicleRecords[] => useGarageContents(({ vehicles
 
 export const useVehicle = (vehicleId: string | undefined): VehicleRecords | undefined =>
   useGarageContents(({ vehicles }) => vehicles.find(({ vehicle }) => vehicle.id === vehicleId));
+
+/** True while a new device's first sync may still bring vehicles. */
+export function useIsFirstSyncing(): boolean {
+  const hasSynced = useGarageContents((contents) => contents.hasSynced);
+  const hasFailed = useStore(useGarage().sync.status, ({ failures }) => failures > 0);
+  return !hasSynced && !hasFailed;
+}

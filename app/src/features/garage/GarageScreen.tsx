@@ -2,12 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { EmptyState, Loading } from '../../ui/states';
 import { InboxButton } from '../notifications/InboxButton';
-import { useGarage, useGarageContents, useVehicles } from './GarageProvider';
+import { useIsFirstSyncing, useVehicles } from './GarageProvider';
 import { AttentionBanner } from './sync/AttentionBanner';
 import { useSyncSummary } from './sync/useSyncSummary';
 import { VehicleCards } from './vehicles/VehicleCards';
@@ -28,8 +27,7 @@ export function GarageScreen({ above, below }: { above: ReactNode; below: ReactN
 function OwnVehicles(): ReactNode {
   const { t } = useLingui();
   const vehicles = useVehicles();
-  const hasSynced = useGarageContents((contents) => contents.hasSynced);
-  const hasFailed = useStore(useGarage().sync.status, ({ failures }) => failures > 0);
+  const isFirstSyncing = useIsFirstSyncing();
   const addVehicle = { label: t`Add vehicle`, icon: Plus, href: '/vehicles/new' };
 
   if (vehicles.length > 0) {
@@ -40,7 +38,7 @@ function OwnVehicles(): ReactNode {
       </>
     );
   }
-  if (!hasSynced && !hasFailed) return <Loading />;
+  if (isFirstSyncing) return <Loading />;
   return (
     <EmptyState
       icon={CarFront}

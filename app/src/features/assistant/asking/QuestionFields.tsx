@@ -5,8 +5,7 @@ import { SelectField } from '../../../ui/form/SelectField';
 import { TextField } from '../../../ui/form/TextField';
 import { EmptyState, Loading } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
-import { useIsOnline } from '../../../platform/connection';
-import { useGarageContents, useVehicles } from '../../garage/GarageProvider';
+import { useIsFirstSyncing, useVehicles } from '../../garage/GarageProvider';
 import { vehicleOption } from '../../garage/vehicles/vehicleOption';
 import { PhotosField } from './PhotosField';
 import type { QuestionForm } from './useQuestionForm';
@@ -14,11 +13,10 @@ import type { QuestionForm } from './useQuestionForm';
 export function QuestionFields({ form }: { form: QuestionForm }): ReactNode {
   const { t } = useLingui();
   const options = useVehicles().map(({ vehicle }) => vehicleOption(vehicle));
-  const hasSynced = useGarageContents((contents) => contents.hasSynced);
-  const isOnline = useIsOnline();
+  const isFirstSyncing = useIsFirstSyncing();
 
   if (!form.vehicleId) {
-    if (!hasSynced && isOnline) return <Loading />;
+    if (isFirstSyncing) return <Loading />;
     return (
       <EmptyState
         icon={CarFront}

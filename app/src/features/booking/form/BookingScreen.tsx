@@ -3,8 +3,8 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
 import { Screen } from '../../../ui/Screen';
-import { EmptyState } from '../../../ui/states';
-import { useVehicles } from '../../garage/GarageProvider';
+import { EmptyState, Loading } from '../../../ui/states';
+import { useIsFirstSyncing, useVehicles } from '../../garage/GarageProvider';
 import { CallButton } from '../../providers/contactButtons';
 import { providerName } from '../../providers/kinds';
 import { ProviderInAddress } from '../../providers/ProviderInAddress';
@@ -14,6 +14,13 @@ import { BookingForm } from './BookingForm';
 export function BookingScreen(): ReactNode {
   const { t } = useLingui();
   const vehicles = useVehicles().map(({ vehicle }) => vehicle);
+  // The form picks its vehicle once, so the one in the address must be there by then.
+  if (useIsFirstSyncing())
+    return (
+      <Screen title={t`Book a visit`} back="/providers">
+        <Loading />
+      </Screen>
+    );
   return (
     <ProviderInAddress title={t`Book a visit`}>
       {(provider) => {

@@ -32,6 +32,9 @@ export function CompleteDialog({ title, records, onComplete, onClose }: Props): 
     initial: { doneOn: today(), doneOdometerKm: asTyped.km(figures.odometer(records), unit) },
     schema,
     read: ({ doneOn }, fields) => ({ doneOn, doneOdometerKm: fields.km('doneOdometerKm', unit) }),
+    check({ doneOn }, fields) {
+      if (doneOn > today()) fields.fail('doneOn', t`This date is in the future.`);
+    },
     onSubmit: (completion) => onComplete(completion).then(onClose),
   });
   return (

@@ -10,14 +10,14 @@ import { saveRecords } from '../../../store/garage/edits';
 import { Badge } from '../../../ui/Badge';
 import { IconButton } from '../../../ui/Button';
 import { format, joined } from '../../../ui/format';
-import { toastError } from '../../../ui/toast';
+import { toast, toastError } from '../../../ui/toast';
 import { figures } from '../figures';
 import { useGarage } from '../GarageProvider';
 import { readingText } from '../records/cells';
 import { byId, RecordList, type TabProps } from '../records/RecordList';
 import type { RecordLine } from '../records/RecordRow';
 import { CompleteDialog } from './CompleteDialog';
-import { completionEdits } from './completion';
+import { completionEdits, reopeningEdit } from './completion';
 import { dueText, dueTitle, repeatText } from './dueText';
 import { SnoozeDialog } from './SnoozeDialog';
 import { UrgencyBadge } from './UrgencyBadge';
@@ -32,8 +32,16 @@ export function RemindersTab({ records }: TabProps): ReactNode {
     .filter(({ status }) => status === 'done')
     .sort((a, b) => compareDays(b.doneOn ?? '', a.doneOn ?? ''));
 
-  const complete = (reminder: Reminder, completion: Completion): Promise<void> =>
-    saveRecords(garage, ...completionEdits(records, reminder, completion));
+  async function complete(reminder: Reminder, completion: Completion): Promise<void> {
+    const edits = completionEdits(records, reminder, completion);
+    await saveRecords(garage, ...edits);
+    // One that has a successor is corrected in its form instead, which moves the successor too.
+    if (edits.length > 1) return;
+    toast(t({ message: 'Done', context: 'a completed reminder' }), {
+      label: t`Undo`,
+      onPress: () => saveRecords(garage, reopeningEdit(reminder)).catch(toastError),
+    });
+  }
 
   // One tap, unless the next reminder depends on today's reading.
   const markDone = (reminder: Reminder): unknown =>
