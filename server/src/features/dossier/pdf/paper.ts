@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 import type { Language } from '@garage/core/measures/languages';
 import { printable } from './printable.ts';
+import { asShortLine } from './shortLine.ts';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -66,11 +67,19 @@ function optionsFor(pdf: Pdf, { size, bold, lines, width, align, link }: Letteri
 /** Returns where the text ends, which may be on a later page. */
 export function write(pdf: Pdf, text: string, x: number, y: number, lettering: Lettering): number {
   if (!text) return y;
-  return pdf.fillColor(lettering.color ?? INK.text).text(printable(text), x, y, optionsFor(pdf, lettering)).y;
+  const [printed, options] = [printable(text), optionsFor(pdf, lettering)];
+  pdf.fillColor(lettering.color ?? INK.text);
+  const line = asShortLine(pdf, printed, options);
+  if (!line || y + line.height > PAGE.bottom) return pdf.text(printed, x, y, options).y;
+  line.draw(x, y);
+  return y + line.height;
 }
 
-export const heightOf = (pdf: Pdf, text: string, lettering: Lettering): number =>
-  text ? pdf.heightOfString(printable(text), optionsFor(pdf, lettering)) : 0;
+export function heightOf(pdf: Pdf, text: string, lettering: Lettering): number {
+  if (!text) return 0;
+  const [printed, options] = [printable(text), optionsFor(pdf, lettering)];
+  return asShortLine(pdf, printed, options)?.height ?? pdf.heightOfString(printed, options);
+}
 
 /** The lettering, made smaller until the text takes no more than that height. */
 export function fitted(pdf: Pdf, text: string, lettering: Lettering, height = lettering.size * 1.4): Lettering {
