@@ -5,12 +5,13 @@ import { createInterface } from 'node:readline';
 import type { TestServer } from './server.ts';
 
 const ENTRY = join(import.meta.dirname, '../../server/src/main.ts');
+const NODE_OPTIONS_FILE = join(import.meta.dirname, '../../server/node.env');
 
 const KEPT_LOG_LETTERS = 1_000_000;
 
 /** Runs the production entry as another process on a test server's database, files and sessions. */
 export async function startServerProcess({ context: { settings } }: TestServer, env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, [ENTRY], {
+  const child = spawn(process.execPath, [`--env-file=${NODE_OPTIONS_FILE}`, ENTRY], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       DATABASE_URL: settings.databaseUrl,
