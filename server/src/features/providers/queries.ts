@@ -37,11 +37,13 @@ export async function nearestProviders(
   from: Position,
   kinds: readonly ProviderKind[],
   limit: number,
+  words: string[] = [],
 ): Promise<NearbyProvider[]> {
+  const nearest = selectNearest(db, from)
+    .where((eb) => eb.and(words.map((word) => eb('search', 'like', `%${word}%`))))
+    .limit(limit);
   // Each kind has an index of its own.
-  const ofEachKind = await Promise.all(
-    kinds.map((kind) => selectNearest(db, from).where('kind', '=', kind).limit(limit).execute()),
-  );
+  const ofEachKind = await Promise.all(kinds.map((kind) => nearest.where('kind', '=', kind).execute()));
   return ofEachKind
     .flat()
     .sort((a, b) => a.distanceM - b.distanceM)
@@ -57,10 +59,5 @@ export async function searchProviders(
   kinds: readonly ProviderKind[] = PROVIDER_KINDS,
 ): Promise<NearbyProvider[]> {
   const words = searchText(typed);
-  if (words === '') return [];
-  return selectNearest(db, from)
-    .where('kind', 'in', kinds)
-    .where((eb) => eb.and(words.split(' ').map((word) => eb('search', 'like', `%${word}%`))))
-    .limit(limit)
-    .execute();
+  return words === '' ? [] : nearestProviders(db, from, kinds, limit, words.split(' '));
 }
