@@ -25,7 +25,7 @@ test('acceptance 6: with ten checks used, the paywall opens and no request is se
 
   await symptom(page).fill('The engine overheats');
   await button(page, 'Check symptom').click();
-  await expect(page.getByRole('heading', { name: 'Garage Plus' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Plus', level: 1 })).toBeVisible();
   await expect(text(page, 'You get new ones on 1 Feb 2027.')).toBeVisible();
   expect([sent, server.analyzer.asked]).toEqual([[], []]);
 

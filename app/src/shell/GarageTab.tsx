@@ -5,16 +5,14 @@ import { ParkShortcut } from '../features/parking/ParkShortcut';
 import { SharedGarages } from '../features/sharing/SharedGarages';
 import { SosShortcut } from '../features/sos/SosShortcut';
 import { PendingTransfers } from '../features/transfer/PendingTransfers';
-import { Columns } from '../ui/layout';
+import { Row, Stack } from '../ui/layout';
+import { useIsDesktop } from '../ui/theme';
 
 export const GarageTab = (): ReactNode => (
   <GarageScreen
     above={
       <>
-        <Columns>
-          <ParkShortcut />
-          <SosShortcut />
-        </Columns>
+        <RoadShortcuts />
         <PendingTransfers />
       </>
     }
@@ -26,3 +24,19 @@ export const GarageTab = (): ReactNode => (
     }
   />
 );
+
+function RoadShortcuts(): ReactNode {
+  const isDesktop = useIsDesktop();
+  return (
+    <Row gap={isDesktop ? 'lg' : 'sm'}>
+      <Stack grow>
+        <ParkShortcut />
+      </Stack>
+      <Stack grow={isDesktop} style={SOS}>
+        <SosShortcut />
+      </Stack>
+    </Row>
+  );
+}
+
+const SOS = { minWidth: '33%' } as const;

@@ -39,11 +39,11 @@ export function ListRow({
       <Frame {...action} style={[styles.main, controls ? styles.beforeControls : null]}>
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
         <Stack gap="none" grow>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="muted" numberOfLines={3}>
+            <Text variant="caption" color="muted" numberOfLines={4}>
               {subtitle}
             </Text>
           ) : null}

@@ -24,26 +24,36 @@ export function Notice({ text, title, tone = 'accent', icon, action }: Props): R
   return (
     <Row role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor }]}>
       <Icon icon={icon ?? (isProblem ? CircleAlert : Info)} color={color} />
-      <Stack gap="none" grow style={styles.words}>
-        {title ? <Text variant="label">{title}</Text> : null}
-        <Text variant="label" style={styles.text}>
-          {text}
-        </Text>
-      </Stack>
-      {action && (
-        <Touchable href={action.href} onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={color} align="right">
-            {action.label}
+      <Row gap="none" justify="space-between" grow wrap style={styles.content}>
+        <Stack gap="none" style={styles.words}>
+          {title ? <Text variant="label">{title}</Text> : null}
+          <Text variant="label" style={styles.text}>
+            {text}
           </Text>
-        </Touchable>
-      )}
+        </Stack>
+        {action && (
+          <Touchable href={action.href} onPress={action.onPress} style={styles.action}>
+            <Text variant="label" color={tone === 'neutral' ? 'accent' : tone}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.control, paddingHorizontal: space.md },
-  words: { paddingVertical: space.md },
+  content: { paddingVertical: space.md, columnGap: space.md, rowGap: space.sm },
+  words: { maxWidth: '100%' },
   text: { fontWeight: '400' },
-  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '38%', justifyContent: 'center' },
+  // A thumb's height to press, but only a line's height in the layout.
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    marginVertical: -space.md,
+    justifyContent: 'center',
+  },
 });

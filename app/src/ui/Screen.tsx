@@ -68,7 +68,7 @@ export function Screen({
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="muted" numberOfLines={1}>
+              <Text variant="caption" color="muted" numberOfLines={2}>
                 {subtitle}
               </Text>
             ) : null}
@@ -99,7 +99,7 @@ export function Screen({
 const useStyles = themed((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', alignSelf: 'center' },
-  header: { minHeight: 60, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  header: { minHeight: 60, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
   headerWithBack: { paddingLeft: space.xs },
   fill: { flex: 1 },
   hugging: { flexGrow: 0 },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AlignedLabel } from './AlignedLabels';
 import { Stack } from './layout';
 import { Text } from './Text';
 
@@ -13,9 +14,11 @@ interface Props {
 export function Stat({ label, value, unit, large }: Props): ReactNode {
   return (
     <Stack gap="none" role="group" aria-label={label}>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
+      <AlignedLabel>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+      </AlignedLabel>
       <Text variant={large ? 'display' : 'figure'}>
         {value}
         {unit ? <Text variant="label" color="muted" style={UNIT}>{` ${unit}`}</Text> : null}

@@ -36,6 +36,9 @@ export const format = {
   month: (month: string, pattern = 'LLLL yyyy'): string => formatDate(noonOf(`${month.slice(0, 7)}-01`), pattern),
   time: (instant: Instant): string => formatDate(new Date(instant), 'HH:mm'),
   dayAndTime: (instant: Instant): string => formatDate(new Date(instant), 'EEE d MMM, HH:mm'),
+  /** The end names its day only when that is another one. */
+  span: (start: Instant, end: Instant): string =>
+    `${format.dayAndTime(start)} – ${(dayOf(new Date(start)) === dayOf(new Date(end)) ? format.time : format.dayAndTime)(end)}`,
   /** "3 hours ago", "in 2 days". */
   fromNow: (instant: Instant): string => formatDistanceToNowStrict(new Date(instant), { addSuffix: true }),
 };

@@ -1,5 +1,6 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { AlignedLabels } from './AlignedLabels';
 import { Text } from './Text';
 import { radius, space, themed, useIsDesktop } from './theme';
 
@@ -24,9 +25,10 @@ export function Row({ wrap, align = 'center', style, ...props }: StackProps & { 
 export function Columns({ children, stackOnPhone }: { children: ReactNode; stackOnPhone?: boolean }): ReactNode {
   const isDesktop = useIsDesktop();
   if (stackOnPhone && !isDesktop) return <Stack gap="lg">{children}</Stack>;
+  const columns = Children.map(children, (child) => child && <View style={styles.grow}>{child}</View>);
   return (
     <Row align="flex-start" gap={stackOnPhone ? 'lg' : 'md'}>
-      {Children.map(children, (child) => child && <View style={styles.grow}>{child}</View>)}
+      {stackOnPhone ? columns : <AlignedLabels>{columns}</AlignedLabels>}
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../platform/session';
 import { IconButton } from '../../ui/Button';
-import { Card, Row, Section, Stack } from '../../ui/layout';
+import { Card, Columns, Row, Section, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { Avatar } from './Avatar';
@@ -14,26 +14,32 @@ export function ProfileScreen({ children, ending }: { children: ReactNode; endin
   const { t } = useLingui();
   const profile = useProfile();
   return (
-    <Screen title={t`Profile`}>
+    <Screen title={t`Profile`} width="wide">
       <Card>
-        <Row gap="lg">
-          <Avatar person={profile} size={64} />
+        <Row>
+          <Avatar person={profile} size={56} />
           <Stack gap="none" grow>
             <Text variant="heading" numberOfLines={1}>
               @{profile.username}
             </Text>
-            <Text color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted" numberOfLines={1}>
               {profile.email}
             </Text>
           </Stack>
           <IconButton icon={Pencil} color="accent" label={t`Edit profile`} href="/profile/edit" />
         </Row>
       </Card>
-      {children}
-      <Section title={t`Language`}>
-        <LanguageChoice />
-      </Section>
-      {ending}
+      <Columns stackOnPhone>
+        <Stack gap="lg">{children}</Stack>
+        <Stack gap="lg">
+          <Card>
+            <Section title={t`Language`}>
+              <LanguageChoice />
+            </Section>
+          </Card>
+          {ending}
+        </Stack>
+      </Columns>
     </Screen>
   );
 }

@@ -7,8 +7,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Brand } from '../../ui/Brand';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { FieldScrollView } from '../../ui/keyboard';
-import { Columns, Divider, Stack } from '../../ui/layout';
+import { Divider, Stack } from '../../ui/layout';
 import { RoadScene } from '../../ui/RoadScene';
 import { Text } from '../../ui/Text';
 import { radius, space, themed, useIsDesktop } from '../../ui/theme';
@@ -32,7 +33,7 @@ export function SignInScreen({ onOpen = router.navigate }: { onOpen?: (href: str
         </Stack>
         <SignInForm />
         <Divider />
-        <Columns>
+        <ButtonRow>
           <Button
             compact
             variant="secondary"
@@ -41,7 +42,7 @@ export function SignInScreen({ onOpen = router.navigate }: { onOpen?: (href: str
             onPress={() => onOpen('/parking')}
           />
           <Button compact variant="dangerSoft" icon={Siren} label={t`SOS`} onPress={() => onOpen('/sos')} />
-        </Columns>
+        </ButtonRow>
         <Stack align="center">
           <LanguageChoice />
         </Stack>

@@ -13,7 +13,7 @@ interface Props {
 export function DisclosureSwitches({ value: { showsNotes, showsCosts }, onChange, disabled }: Props): ReactNode {
   const { t } = useLingui();
   return (
-    <Card>
+    <Card gap="lg">
       <SwitchField
         label={t`Show notes`}
         hint={t`What you and earlier owners wrote under each entry`}

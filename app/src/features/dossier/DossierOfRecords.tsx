@@ -5,7 +5,8 @@ import { compileDossier, IN_FULL } from '@garage/core/dossier/dossier';
 import type { VehiclePast } from '@garage/core/dossier/schemas';
 import type { VehicleRecords } from '@garage/core/garage/tables';
 import { Button } from '../../ui/Button';
-import { Columns, Row } from '../../ui/layout';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useIsDesktop } from '../../ui/theme';
@@ -55,10 +56,10 @@ export function DossierOfRecords({ records, past, isLoading }: Props): ReactNode
       }
       footer={
         !isDesktop && (
-          <Columns>
+          <ButtonRow>
             {publishing}
             {exporting}
-          </Columns>
+          </ButtonRow>
         )
       }
     >

@@ -7,8 +7,8 @@ import { useApiQuery } from '../../platform/queries';
 import { format, joined } from '../../ui/format';
 import { RowGroup, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
 import { Loaded } from '../../ui/states';
-import { Text } from '../../ui/Text';
 import { UndoButton } from './UndoButton';
 
 export function PastImports(): ReactNode {
@@ -18,7 +18,10 @@ export function PastImports(): ReactNode {
       <Loaded query={useApiQuery(listImports, {})}>
         {(imports) =>
           imports.length === 0 ? (
-            <Text color="muted">{t`Each import is listed here, and can be undone. Importing the same file twice adds nothing.`}</Text>
+            <Notice
+              tone="neutral"
+              text={t`Each import is listed here, and can be undone. Importing the same file twice adds nothing.`}
+            />
           ) : (
             <RowGroup>
               {imports.map((past) => (

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { ProviderSummary } from '@garage/core/providers/listing';
 import { Button } from '../../ui/Button';
-import { Columns } from '../../ui/layout';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Text } from '../../ui/Text';
 import { CallButton, DirectionsButton } from '../providers/contactButtons';
 import { providerName } from '../providers/kinds';
@@ -16,10 +16,10 @@ export function ProviderDetails({ provider }: { provider: ProviderSummary }): Re
     <>
       <ProviderFacts provider={provider} />
       {address ? <Text color="muted">{address}</Text> : null}
-      <Columns>
+      <ButtonRow>
         {phone ? <CallButton compact variant="secondary" phone={phone} name={name} /> : null}
         <DirectionsButton compact to={provider} name={name} />
-      </Columns>
+      </ButtonRow>
       <Button
         compact
         label={isBookable ? t`See services and book` : kind === 'fuel' ? t`See prices` : t`See details`}

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { radius, space, themed, useIsDesktop } from '../../ui/theme';
+import { radius, space, themed, TOUCH_TARGET, useIsDesktop } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const SHORTCUTS = [
@@ -41,13 +41,14 @@ const useStyles = themed((colors) => ({
   shortcut: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 52,
+    minWidth: TOUCH_TARGET,
     alignItems: 'center',
     gap: 2,
-    padding: 6,
+    paddingVertical: 6,
+    paddingHorizontal: space.xs,
     borderRadius: radius.control,
   },
   accent: { backgroundColor: colors.accentSoft },
   danger: { backgroundColor: colors.dangerSoft },
-  label: { maxWidth: '100%', fontSize: 12, fontWeight: '600' },
+  label: { maxWidth: '100%', fontSize: 11, fontWeight: '600' },
 }));

@@ -53,7 +53,7 @@ export function NotificationSettingsScreen(): ReactNode {
                 text={t`This server has no push service. Reminders still work, and everything else waits under the bell.`}
               />
             )}
-            <Card>
+            <Card gap="lg">
               {NOTIFICATION_TOGGLES.map((topic) => (
                 <SwitchField
                   key={topic}

@@ -8,9 +8,10 @@ import { deletePin, type Pin } from '@garage/core/pins/contracts';
 import { useApiMutation } from '../../platform/queries';
 import { useProfile } from '../../platform/session';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { confirm } from '../../ui/confirm';
 import { format } from '../../ui/format';
-import { Columns, Row, Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { ErrorNotice } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { space, TOUCH_TARGET } from '../../ui/theme';
@@ -44,13 +45,13 @@ export function PinDetails({ pin, onRemoved }: { pin: Pin; onRemoved: () => void
   return (
     <>
       <Stack gap="xs">
-        <Text variant="label">{startsAt ? `${format.dayAndTime(startsAt)} – ${end}` : t`On the map until ${end}`}</Text>
+        <Text variant="label">{startsAt ? format.span(startsAt, expiresAt) : t`On the map until ${end}`}</Text>
         {note ? <Text color="muted">{note}</Text> : null}
       </Stack>
-      <Columns>
+      <ButtonRow>
         {startsAt && <Button compact label={t`Who is going`} href={`/events/${id}`} />}
         <DirectionsButton compact to={pin} name={title} />
-      </Columns>
+      </ButtonRow>
       <ErrorNotice error={removal.error} />
       <Row>
         <Touchable href={`/people/${author.username}`} style={styles.author}>

@@ -24,7 +24,7 @@ export function PaywallScreen(): ReactNode {
 
   return (
     <Screen
-      title="Garage Plus"
+      title="Plus"
       back="/assistant"
       footer={offer && <Button label={standing.data?.plusUntil ? t`Extend Plus` : t`Get Plus`} href="/plus/checkout" />}
     >

@@ -4,24 +4,25 @@ import type { ReactNode } from 'react';
 import { openingAt, type WeeklyHours } from '@garage/core/providers/hours';
 import type { ProviderSummary } from '@garage/core/providers/listing';
 import { localDayOf, localTimeOf } from '@garage/core/providers/localTime';
-import { Badge } from '../../ui/Badge';
 import { format } from '../../ui/format';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { space, useColors } from '../../ui/theme';
 import { dayText } from './localFormat';
-import { SampleBadge } from './sources';
+import { SampleMark } from './sources';
 
 type Facts = Pick<ProviderSummary, 'rating' | 'ratingCount' | 'hours' | 'source'>;
+
+const SPACED = { columnGap: space.sm };
 
 /** Its rating, whether it is open now, and whether it is a sample. What is not known is left out. */
 export function ProviderFacts({ provider: { rating, ratingCount, hours, source } }: { provider: Facts }): ReactNode {
   if (rating === null && !hours && source !== 'sample') return null;
   return (
-    <Row gap="sm" wrap>
+    <Row gap="none" wrap style={SPACED}>
       {rating !== null && <Rating rating={rating} count={ratingCount} />}
-      {hours && <Badge {...openingBadge(hours)} />}
-      <SampleBadge source={source} />
+      {hours && <Opening hours={hours} />}
+      <SampleMark source={source} />
     </Row>
   );
 }
@@ -39,12 +40,21 @@ function Rating({ rating, count }: { rating: number; count: number }): ReactNode
   );
 }
 
-function openingBadge(hours: WeeklyHours, now = new Date()): Parameters<typeof Badge>[0] {
-  const { isOpen, until } = openingAt(hours, now);
-  if (!until) return isOpen ? { label: t`Open now, 24 hours`, tone: 'success' } : { label: t`Closed` };
+function Opening({ hours }: { hours: WeeklyHours }): ReactNode {
+  const now = new Date();
+  const opening = openingAt(hours, now);
+  return (
+    <Text variant="caption" color={opening.isOpen ? 'success' : 'muted'}>
+      {openingText(opening, now)}
+    </Text>
+  );
+}
+
+function openingText({ isOpen, until }: ReturnType<typeof openingAt>, now: Date): string {
+  if (!until) return isOpen ? t`Open now, 24 hours` : t`Closed`;
   const time = localTimeOf(until);
-  if (isOpen) return { label: t`Open now, until ${time}`, tone: 'success' };
-  if (localDayOf(until) === localDayOf(now)) return { label: t`Closed, opens at ${time}` };
+  if (isOpen) return t`Open now, until ${time}`;
+  if (localDayOf(until) === localDayOf(now)) return t`Closed, opens at ${time}`;
   const weekday = dayText(localDayOf(until), 'EEE');
-  return { label: t`Closed, opens ${weekday} ${time}` };
+  return t`Closed, opens ${weekday} ${time}`;
 }

@@ -2,15 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import type { ProviderSource } from '@garage/core/providers/listing';
-import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
 import { TOUCH_TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 /** Nothing for a real place. */
-export function SampleBadge({ source }: { source: ProviderSource }): ReactNode {
+export function SampleMark({ source }: { source: ProviderSource }): ReactNode {
   const { t } = useLingui();
-  return source === 'sample' ? <Badge label={t`Sample`} tone="warning" /> : null;
+  return source === 'sample' ? <Text variant="caption" color="warning">{t`Sample`}</Text> : null;
 }
 
 /** The credit that OpenStreetMap's licence asks for, if any of these providers came from it. */

@@ -5,6 +5,7 @@ import { acceptTransfer, declineTransfer, listTransfers, type Transfer } from '@
 import { listSharedGarages } from '@garage/core/sharing/contracts';
 import { useApiMutation } from '../../platform/queries';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { confirm } from '../../ui/confirm';
 import { format } from '../../ui/format';
 import { IconTile } from '../../ui/Icon';
@@ -52,10 +53,10 @@ export function IncomingOffer({ id, vehicleName, plate, sender: { username }, ex
             </Text>
           </Stack>
         </Row>
-        <Columns>
+        <ButtonRow>
           <Button variant="secondary" label={t`Decline`} busy={declining.isPending} onPress={decline} />
           <Button label={t`Accept`} busy={accepting.isPending} onPress={accept} />
-        </Columns>
+        </ButtonRow>
       </Columns>
     </Card>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AlignedLabel } from '../AlignedLabels';
 import { Stack } from '../layout';
 import { fontFamily, Text } from '../Text';
 import { radius, space, themed } from '../theme';
@@ -17,9 +18,11 @@ export function FieldFrame({
 }: FieldLabels & { error?: string; children: ReactNode }): ReactNode {
   return (
     <Stack gap="xs">
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
+      <AlignedLabel>
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      </AlignedLabel>
       {children}
       {error ? (
         <Text key="error" variant="caption" color="danger" role="alert">

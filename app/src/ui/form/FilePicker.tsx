@@ -7,6 +7,7 @@ import { MAX_FILE_BYTES, MAX_FILE_MB } from '@garage/core/api/uploads';
 import { pickPdf, pickPhotos } from '../../platform/files/pickers';
 import { PermissionDenied, type PickedFile } from '../../platform/files/types';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Row, Stack } from '../layout';
 import { Notice } from '../Notice';
 import { PermissionNotice } from '../PermissionNotice';
@@ -37,9 +38,10 @@ export function FilePicker({ onPick, limit = 1, allowPdf }: Props): ReactNode {
     }
   }
 
+  const Buttons = isDesktop ? Row : ButtonRow;
   return (
     <Stack gap="sm">
-      <Row gap="sm" wrap>
+      <Buttons>
         {!isDesktop && (
           <Button
             compact
@@ -59,7 +61,7 @@ export function FilePicker({ onPick, limit = 1, allowPdf }: Props): ReactNode {
         {allowPdf && (
           <Button compact variant="secondary" icon={FileText} label={t`Choose PDF`} onPress={() => pick(pickPdf)} />
         )}
-      </Row>
+      </Buttons>
       {problem === 'denied' && <PermissionNotice text={t`The app may not use the camera or your photos.`} />}
       {problem === 'too_large' && (
         <Notice tone="danger" text={t`A file can be at most ${MAX_FILE_MB} MB. Choose a smaller one.`} />

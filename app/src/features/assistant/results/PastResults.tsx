@@ -7,8 +7,8 @@ import type { CheckSummary } from '@garage/core/assistant/contracts';
 import { format, joined } from '../../../ui/format';
 import { RowGroup, Section } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
+import { Notice } from '../../../ui/Notice';
 import { Loaded } from '../../../ui/states';
-import { Text } from '../../../ui/Text';
 import { OlderChecksButton } from '../OlderChecksButton';
 import { useChecks } from '../useChecks';
 import { UrgencyBadge } from './badges';
@@ -21,7 +21,7 @@ export function PastResults(): ReactNode {
       <Loaded query={checks}>
         {(all) =>
           all.length === 0 ? (
-            <Text color="muted">{t`Run your first check, and its result will be kept here.`}</Text>
+            <Notice tone="neutral" text={t`Run your first check, and its result will be kept here.`} />
           ) : (
             <RowGroup>
               {all.map((check) => (

@@ -7,8 +7,9 @@ import { isOpen } from '@garage/core/booking/rules';
 import { localDayOf, localTimeOf } from '@garage/core/providers/localTime';
 import { useApiMutation } from '../../../platform/queries';
 import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { joined } from '../../../ui/format';
-import { Card, Columns, Row, Stack } from '../../../ui/layout';
+import { Card, Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { toastError } from '../../../ui/toast';
 import { Plate } from '../../garage/vehicles/Plate';
@@ -67,7 +68,7 @@ function Answers({ visit: { id, status, slotStart } }: { visit: AgendaEntry }): 
 
   return (
     <>
-      <Columns>
+      <ButtonRow>
         <Button compact variant="secondary" label={t`Decline`} onPress={() => setIsDeclining(true)} />
         {status === 'requested' ? (
           <Button compact label={t`Confirm`} busy={confirmation.isPending} onPress={confirm} />
@@ -78,7 +79,7 @@ function Answers({ visit: { id, status, slotStart } }: { visit: AgendaEntry }): 
             href={`/business/${providerId}/complete?day=${day}&appointmentId=${id}`}
           />
         )}
-      </Columns>
+      </ButtonRow>
       {isDeclining && <DeclineDialog appointmentId={id} onClose={() => setIsDeclining(false)} />}
     </>
   );

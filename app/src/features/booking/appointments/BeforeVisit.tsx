@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { bookingErrors, cancelVisit, getAppointments, type Appointment } from '@garage/core/booking/contracts';
 import { useApiMutation } from '../../../platform/queries';
 import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { confirm } from '../../../ui/confirm';
-import { Row } from '../../../ui/layout';
 import { ErrorNotice } from '../../../ui/states';
 import { toast } from '../../../ui/toast';
 import { CallButton, DirectionsButton } from '../../providers/contactButtons';
@@ -36,7 +36,7 @@ export function BeforeVisit({ appointment: { id, provider, canCancel } }: { appo
   return (
     <>
       <ErrorNotice error={refusal} texts={BOOKING_TEXTS} />
-      <Row gap="sm" wrap>
+      <ButtonRow>
         <CallButton compact variant="secondary" phone={provider.phone} name={name} />
         <DirectionsButton compact to={provider} name={name} />
         <Button
@@ -46,7 +46,7 @@ export function BeforeVisit({ appointment: { id, provider, canCancel } }: { appo
           busy={cancellation.isPending}
           onPress={cancel}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useApiQuery } from '../../../platform/queries';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { format, joined } from '../../../ui/format';
-import { Row, Stack } from '../../../ui/layout';
+import { Section } from '../../../ui/layout';
 import { List } from '../../../ui/List';
 import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
@@ -39,15 +39,11 @@ export function EventList(): ReactNode {
                 />
               )}
               {gatherings.length > 0 && (
-                <Row>
-                  <Stack gap="none" grow>
-                    <Text variant="heading" role="heading" aria-level={2}>{t`Coming up`}</Text>
-                    <Text variant="caption" color="muted">
-                      {fix ? t`Yours, and others within ${km} km` : t`Everywhere`}
-                    </Text>
-                  </Stack>
-                  <Button compact variant="secondary" {...add} />
-                </Row>
+                <Section title={t`Coming up`} action={<Button compact variant="secondary" {...add} />}>
+                  <Text variant="caption" color="muted">
+                    {fix ? t`Yours, and others within ${km} km` : t`Everywhere`}
+                  </Text>
+                </Section>
               )}
             </>
           }

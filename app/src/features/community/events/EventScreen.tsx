@@ -4,8 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { getEvent, type Gathering } from '@garage/core/community/events/contracts';
-import { dayOf } from '@garage/core/measures/days';
+import { getEvent } from '@garage/core/community/events/contracts';
 import { SpotMap } from '../../../platform/map/SpotMap';
 import { useApiQuery } from '../../../platform/queries';
 import { useProfile } from '../../../platform/session';
@@ -26,11 +25,6 @@ import { Rsvp } from './Rsvp';
 const LIST = '/community?tab=events';
 const TEXTS = { not_found: msg`This event is over, or was cancelled.` };
 
-function hoursOf({ startsAt, expiresAt }: Gathering): string {
-  const endsSameDay = dayOf(new Date(startsAt)) === dayOf(new Date(expiresAt));
-  return `${format.dayAndTime(startsAt)} – ${(endsSameDay ? format.time : format.dayAndTime)(expiresAt)}`;
-}
-
 export function EventScreen(): ReactNode {
   const { t } = useLingui();
   const profile = useProfile();
@@ -50,7 +44,7 @@ export function EventScreen(): ReactNode {
                     <Text variant="figure" role="heading" aria-level={2}>
                       {event.title}
                     </Text>
-                    <Text color="muted">{hoursOf(event)}</Text>
+                    <Text color="muted">{format.span(event.startsAt, event.expiresAt)}</Text>
                   </Stack>
                 </Row>
                 {event.note ? <Text selectable>{event.note}</Text> : null}

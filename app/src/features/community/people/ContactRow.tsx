@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -22,11 +23,11 @@ export function ContactRow({ contact }: { contact: Contact }): ReactNode {
   const controls: Partial<Record<Relation, ReactNode>> = {
     asking_me: (
       <>
-        <Button
-          compact
-          label={t`Accept`}
-          fullLabel={t`Accept ${username}`}
-          busy={accept.isBusy}
+        <IconButton
+          icon={CircleCheck}
+          color="accent"
+          label={t`Accept ${username}`}
+          disabled={accept.isBusy}
           onPress={() => accept.run(target)}
         />
         <IconButton icon={X} color="muted" label={t`Decline ${username}`} onPress={() => remove.run(target)} />

@@ -7,7 +7,8 @@ import type { ReactNode } from 'react';
 import { Platform, Share } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { Button, IconButton } from '../../../ui/Button';
-import { Card, Columns, Row, Stack } from '../../../ui/layout';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { Card, Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { toast, toastError } from '../../../ui/toast';
 
@@ -36,10 +37,10 @@ export function LinkCard({ url }: { url: string }): ReactNode {
           />
         )}
       </Row>
-      <Columns>
+      <ButtonRow>
         <Button compact icon={Copy} label={t`Copy link`} onPress={copy} />
         <Button compact variant="secondary" icon={Eye} label={t`Preview`} href={new URL(url).pathname} />
-      </Columns>
+      </ButtonRow>
     </Card>
   );
 }

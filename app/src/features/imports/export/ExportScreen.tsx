@@ -53,7 +53,7 @@ function Downloads(): ReactNode {
         <Card gap="lg">
           <Row>
             <IconTile icon={FolderArchive} size={48} />
-            <Text color="muted" grow>
+            <Text variant="caption" color="muted" grow>
               {t`A ZIP file with every record, document and photo. Keep it as a backup: it imports back as it was.`}
             </Text>
           </Row>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { positionOf, type ParkingPin } from '@garage/core/parking/pin';
 import { useLocation } from '../../../platform/location/useLocation';
 import { Button, IconButton } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { format } from '../../../ui/format';
 import { Columns, Stack } from '../../../ui/layout';
 import { PermissionNotice } from '../../../ui/PermissionNotice';
@@ -35,10 +36,10 @@ export function NavigateScreen({ pin }: { pin: ParkingPin }): ReactNode {
       width={canGuide ? 'wide' : 'narrow'}
       actions={<IconButton icon={Pencil} label={t`Edit floor, spot and note`} href="/parking/edit" />}
       footer={
-        <Columns>
+        <ButtonRow>
           <Button variant="secondary" icon={MapPinPlus} label={t`Park here`} {...parkHere} />
           <Button variant="secondary" icon={X} label={t`Clear`} onPress={() => clearParking().catch(toastError)} />
-        </Columns>
+        </ButtonRow>
       }
     >
       {isDenied && <PermissionNotice text={t`The arrow to your car and saving a new spot both need your location.`} />}

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { listProviders, MAX_LISTED, MAX_SEARCH_LENGTH } from '@garage/core/providers/contracts';
 import { providerKind, type NearbyProvider, type ProviderKind } from '@garage/core/providers/listing';
 import { useApiQuery } from '../../../platform/queries';
+import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Input } from '../../../ui/form/TextField';
 import { format, joined } from '../../../ui/format';
@@ -15,7 +16,6 @@ import { optionsOf } from '../../../ui/options';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState, Loaded } from '../../../ui/states';
 import { TabStrip } from '../../../ui/TabStrip';
-import { Text } from '../../../ui/Text';
 import { hrefWith, useBookingWish } from '../bookingWish';
 import { KIND_ICONS, providerName } from '../kinds';
 import { ProviderFacts } from '../ProviderFacts';
@@ -96,7 +96,7 @@ function ProviderRow({ provider }: { provider: NearbyProvider }): ReactNode {
       href={hrefWith(`/providers/${provider.id}`, useBookingWish())}
     >
       <ProviderFacts provider={provider} />
-      {provider.isBookable && <Text variant="label" color="accent">{t`Takes bookings in the app`}</Text>}
+      {provider.isBookable && <Badge tone="accent" label={t`Takes bookings in the app`} />}
     </ListRow>
   );
 }

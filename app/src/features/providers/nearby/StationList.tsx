@@ -8,7 +8,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { Stat } from '../../../ui/Stat';
 import { Text } from '../../../ui/Text';
 import { providerName } from '../kinds';
-import { SampleBadge } from '../sources';
+import { SampleMark } from '../sources';
 import { priceAgeText } from '../texts';
 
 const lari = (minor: number): string => format.money(minor, DEFAULT_CURRENCY);
@@ -37,7 +37,7 @@ export function StationList({ stations }: { stations: PricedStation[] }): ReactN
                 <Text variant="figure" color={station.priceMinor === lowest ? 'accent' : 'text'}>
                   {lari(station.priceMinor)}
                 </Text>
-                <SampleBadge source={station.source} />
+                <SampleMark source={station.source} />
               </Stack>
             }
             href={`/providers/${station.id}`}

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { ProviderSummary } from '@garage/core/providers/listing';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { IconTile } from '../../../ui/Icon';
-import { Card, Columns, Row, Stack } from '../../../ui/layout';
+import { Card, Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { CallButton, DirectionsButton } from '../contactButtons';
 import { KIND_ICONS, KIND_LABELS, providerName } from '../kinds';
@@ -31,10 +32,10 @@ export function ContactCard({ provider }: { provider: ProviderSummary }): ReactN
         </Stack>
       </Row>
       <ProviderFacts provider={provider} />
-      <Columns>
+      <ButtonRow>
         {phone ? <CallButton compact variant={isBookable ? 'secondary' : 'primary'} phone={phone} name={name} /> : null}
         <DirectionsButton compact to={provider} name={name} />
-      </Columns>
+      </ButtonRow>
     </Card>
   );
 }
