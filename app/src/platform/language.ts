@@ -25,10 +25,19 @@ const deviceLanguage = (): Language =>
 
 export const currentLanguage = (): Language => choice.getState().language ?? deviceLanguage();
 
+// Lingui would parse an English message anew each time that it is shown.
+const compiled = new Map<string, ReturnType<typeof compileMessage>>();
+
+function compileOnce(message: string): ReturnType<typeof compileMessage> {
+  const parts = compiled.get(message) ?? compileMessage(message);
+  compiled.set(message, parts);
+  return parts;
+}
+
 export async function loadLanguage(language = currentLanguage()): Promise<void> {
   const [{ messages }, locale] = await LOADERS[language]();
   setDefaultOptions({ locale });
-  i18n.setMessagesCompiler(compileMessage).loadAndActivate({ locale: language, messages });
+  i18n.setMessagesCompiler(compileOnce).loadAndActivate({ locale: language, messages });
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {

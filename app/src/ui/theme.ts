@@ -1,11 +1,5 @@
-import {
-  StyleSheet,
-  useColorScheme,
-  useWindowDimensions,
-  type ImageStyle,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import { Appearance, Dimensions, StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   background: '#F2F5F7',
@@ -61,7 +55,16 @@ const DESKTOP_WIDTH = 900;
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+// One subscription each. React Native's own hooks would take one for every text on screen.
+const currentScheme = (): keyof typeof SCHEMES => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+const useScheme = create(currentScheme);
+Appearance.addChangeListener(() => useScheme.setState(currentScheme(), true));
+
+const isDesktop = (): boolean => Dimensions.get('window').width >= DESKTOP_WIDTH;
+export const useIsDesktop = create(isDesktop);
+Dimensions.addEventListener('change', () => useIsDesktop.setState(isDesktop(), true));
+
+export const useColors = (): Colors => SCHEMES[useScheme()];
 
 /** A tone's text colour and the soft ground that goes behind it. */
 export function useTone(tone: Tone): { color: string; backgroundColor: string } {
@@ -71,14 +74,12 @@ export function useTone(tone: Tone): { color: string; backgroundColor: string } 
     : { color: colors[tone], backgroundColor: colors[`${tone}Soft`] };
 }
 
-export const useIsDesktop = (): boolean => useWindowDimensions().width >= DESKTOP_WIDTH;
-
 /** Makes a hook for styles that depend on the colours. Both sets are built once. */
 export function themed<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
   const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
   return function useStyles() {
-    return useColorScheme() === 'dark' ? sheets.dark : sheets.light;
+    return sheets[useScheme()];
   };
 }

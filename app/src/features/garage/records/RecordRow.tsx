@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Trash from 'lucide-react-native/icons/trash';
-import { use, useCallback, useState, type ReactNode } from 'react';
+import { memo, use, useCallback, useState, type ReactNode } from 'react';
+import isEqual from 'react-fast-compare';
 import type { ChildTable } from '@garage/core/garage/tables';
 import { IconButton } from '../../../ui/Button';
 import { Stack } from '../../../ui/layout';
@@ -45,7 +46,10 @@ interface Props extends RecordLine {
   controlsWidth: number;
 }
 
-export function RecordRow({ id, vehicleId, table, columns, controlsWidth, onPress, ...line }: Props): ReactNode {
+/** Redrawn only when its own words change, so that saving one record does not redraw the list. */
+export const RecordRow = memo(Line, isEqual);
+
+function Line({ id, vehicleId, table, columns, controlsWidth, onPress, ...line }: Props): ReactNode {
   const { t } = useLingui();
   const garage = useGarage();
   const isDesktop = useIsDesktop();
