@@ -28,6 +28,8 @@ interface Connection {
 }
 
 const TIMEOUT_MS = { call: 20_000, transfer: 300_000 };
+/** A body may take this many times as long as its headers: a first sync or an export is large. */
+const BODY_PATIENCE = 10;
 const offline = (): ApiError => new ApiError(0, 'offline', 'The server could not be reached.');
 
 export function createApiClient({ baseUrl, token, fetch, onAnswer }: Connection): ApiClient {
@@ -52,8 +54,8 @@ export function createApiClient({ baseUrl, token, fetch, onAnswer }: Connection)
         throwHttpErrors: false,
       });
       onAnswer?.(response.status);
-      if (!response.ok) throw await refusalIn(response);
-      return await read(response);
+      if (!response.ok) throw await inTime(refusalIn(response), timeoutMs);
+      return await inTime(read(response), BODY_PATIENCE * timeoutMs);
     } catch (error) {
       if (error instanceof ApiError || signal?.aborted) throw error;
       onAnswer?.(null);
@@ -74,6 +76,14 @@ export function createApiClient({ baseUrl, token, fetch, onAnswer }: Connection)
         async (response) => new Uint8Array(await response.arrayBuffer()),
       ),
   };
+}
+
+// ky's timeout ends with the headers, and a phone's fetch has none: a connection lost after them would hang for good.
+function inTime<T>(reading: Promise<T>, ms: number): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The answer stopped arriving.')), ms);
+    void reading.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
 async function refusalIn(response: Response): Promise<ApiError> {
