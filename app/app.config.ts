@@ -6,6 +6,27 @@ const ACCENT = '#00607A';
 const WIDGET = { name: 'Parking', description: 'The floor and spot where you parked.' };
 const WIDGET_TITLE = 'Find my car';
 
+/** The reasons that iOS shows in its permission prompts. */
+const REASONS = {
+  en: {
+    NSCameraUsageDescription: 'Photograph your car, its papers, or damage to be assessed.',
+    NSPhotoLibraryUsageDescription: 'Choose photos of your car, its papers, or damage to be assessed.',
+    NSLocationWhenInUseUsageDescription: 'Save where you parked, and find workshops, fuel and help near you.',
+  },
+  ka: {
+    NSCameraUsageDescription: 'გადაუღეთ ფოტო მანქანას, მის საბუთებს ან შესაფასებელ დაზიანებას.',
+    NSPhotoLibraryUsageDescription: 'აირჩიეთ მანქანის, მისი საბუთების ან შესაფასებელი დაზიანების ფოტოები.',
+    NSLocationWhenInUseUsageDescription:
+      'შეინახეთ პარკირების ადგილი და იპოვეთ ახლომდებარე ავტოსერვისი, საწვავი და დახმარება.',
+  },
+  ru: {
+    NSCameraUsageDescription: 'Фотографируйте автомобиль, документы на него или повреждения для оценки.',
+    NSPhotoLibraryUsageDescription: 'Выбирайте фото автомобиля, документов на него или повреждений для оценки.',
+    NSLocationWhenInUseUsageDescription:
+      'Сохраняйте место парковки и находите автосервисы, заправки и помощь поблизости.',
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Garage Roadside',
   slug: 'garage-roadside',
@@ -14,14 +35,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  locales: { en: { ios: REASONS.en }, ka: { ios: REASONS.ka }, ru: { ios: REASONS.ru } },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
     supportsTablet: true,
-    infoPlist: {
-      NSCameraUsageDescription: 'Photograph your car, its papers, or damage to be assessed.',
-      NSPhotoLibraryUsageDescription: 'Choose photos of your car, its papers, or damage to be assessed.',
-    },
+    infoPlist: { ...REASONS.en },
   },
   android: {
     package: APP_ID,
@@ -35,14 +54,15 @@ const config: ExpoConfig = {
     // The website is split by hand: see src/shell/start.web.tsx.
     ['expo-router', { asyncRoutes: false }],
     'expo-sqlite',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'ka', 'ru'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: ACCENT }],
     ['expo-notifications', { icon: './assets/mark.png', color: ACCENT, defaultChannel: 'default' }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Save where you parked, and find workshops, fuel and help near you.',
+        locationWhenInUsePermission: REASONS.en.NSLocationWhenInUseUsageDescription,
+        motionUsagePermission: false,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
