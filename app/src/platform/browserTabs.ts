@@ -9,6 +9,10 @@ let holding: Promise<void> | undefined;
 
 export const isOpenInAnotherTab = (): boolean => Platform.OS === 'web' && window.name === WAITING;
 
+export function nameBrowserTab(title: string): void {
+  if (Platform.OS === 'web') document.title = title;
+}
+
 function reloadAs(name: string): void {
   window.name = name;
   location.reload();

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -19,18 +20,23 @@ Notifications.setNotificationHandler({
 });
 
 export async function notificationPermission(): Promise<NotificationPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // On Android, the permission can stand while the app's notifications are switched off.
+  if (granted && status === Notifications.PermissionStatus.DENIED) return 'denied';
   return granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
 }
 
-export async function askToNotify(channelName: string): Promise<void> {
-  // Android shows its prompt only once a channel exists.
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: channelName,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+// Android prompts only once a channel exists. Before version 13 it never prompts, so all that uses the channel opens it.
+async function openChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: t`Notifications`,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export async function askToNotify(): Promise<void> {
+  await openChannel();
   await Notifications.requestPermissionsAsync();
 }
 
@@ -40,6 +46,7 @@ let rescheduling = Promise.resolve();
 export function scheduleOnly(notifications: LocalNotification[]): Promise<void> {
   const replace = async (): Promise<void> => {
     await Notifications.cancelAllScheduledNotificationsAsync();
+    if (notifications.length > 0) await openChannel();
     for (const { at, title, body, route } of notifications) {
       await Notifications.scheduleNotificationAsync({
         content: { title, body, data: { route } },
@@ -54,13 +61,16 @@ export function scheduleOnly(notifications: LocalNotification[]): Promise<void> 
 /** Null in a build that is not linked to an Expo project. */
 export async function pushToken(): Promise<string | null> {
   const projectId = (Constants.expoConfig?.extra as { eas?: { projectId?: string } } | undefined)?.eas?.projectId;
-  return projectId ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
+  if (!projectId) return null;
+  await openChannel();
+  return (await Notifications.getExpoPushTokenAsync({ projectId })).data;
 }
 
 /** Works offline too, when the server cannot be told that the session is over. */
 export async function stopNotifications(): Promise<void> {
   await scheduleOnly([]);
-  await Promise.allSettled([
+  // Not waited for: Android asks Firebase over the network to drop the token.
+  void Promise.allSettled([
     Notifications.dismissAllNotificationsAsync(),
     Notifications.unregisterForNotificationsAsync(),
   ]);

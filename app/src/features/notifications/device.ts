@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import { getNotificationSettings, registerPushToken } from '@garage/core/notifications/contracts';
 import { api } from '../../platform/api';
@@ -21,7 +20,7 @@ export const useNotificationPermission = (): NotificationPermission | undefined 
 
 /** Shows the system's prompt if it was never answered. Call it when the user has just done something worth hearing about. */
 export async function offerNotifications(): Promise<void> {
-  await askToNotify(t`Notifications`);
+  await askToNotify();
   await queryClient.invalidateQueries({ queryKey: PERMISSION_KEY });
 }
 

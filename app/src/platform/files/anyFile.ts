@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File as DeviceFile } from 'expo-file-system';
+import { moveToScratch } from './scratch';
 
 /** A file of any kind, ready to go into a `FormData`. Undefined when the user cancels. */
 export async function pickAnyFile(): Promise<File | undefined> {
@@ -8,7 +8,7 @@ export async function pickAnyFile(): Promise<File | undefined> {
   const [asset] = assets ?? [];
   if (!asset) return undefined;
   // The copy has a made-up name. Expo's fetch asks of a part only its name and its bytes.
-  const copy = new DeviceFile(asset.uri);
+  const copy = await moveToScratch(asset.uri);
   return { name: asset.name, size: copy.size, bytes: () => copy.bytes() } as File;
 }
 

@@ -1,37 +1,44 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { PermissionDenied, type PhotoSource, type PickedFile } from './types';
+import { moveToScratch } from './scratch';
+import { PermissionDenied, type FileKind, type PhotoSource, type PickedFile } from './types';
 
-const LONGEST_SIDE_PX = 2560;
+const LARGEST = { maxWidth: 2560, maxHeight: 2560 };
 
-/** Empty when the user cancels. Throws `PermissionDenied` when the camera or the photos are refused. */
+/** Empty when the user cancels. Throws `PermissionDenied` when the picker reports a refusal. */
 export async function pickPhotos(source: PhotoSource, limit = 1): Promise<PickedFile[]> {
-  const options = { mediaType: 'photo', maxWidth: LONGEST_SIDE_PX, maxHeight: LONGEST_SIDE_PX } as const;
   const { assets = [], errorCode } = await (source === 'camera'
-    ? launchCamera(options)
-    : launchImageLibrary({ ...options, selectionLimit: limit }));
+    ? launchCamera({ mediaType: 'photo', ...LARGEST, presentationStyle: 'fullScreen' })
+    : launchImageLibrary({ mediaType: 'photo', ...LARGEST, selectionLimit: limit }));
   if (errorCode === 'permission') throw new PermissionDenied();
   if (errorCode) throw new Error(`The photo picker failed: ${errorCode}`);
-  return Promise.all(assets.slice(0, limit).flatMap(({ uri, fileName = '' }) => (uri ? [asJpeg(uri, fileName)] : [])));
+
+  // One at a time, since each is decoded whole. The picker's own names are random.
+  const photos: PickedFile[] = [];
+  for (const { uri } of assets.slice(0, limit)) {
+    if (uri) photos.push(await picked('photo', 'photo.jpg', await convertToJpeg(uri)));
+  }
+  return photos;
 }
 
 // The server cannot read HEIC, which phones often save.
-async function asJpeg(source: string, name: string): Promise<PickedFile> {
-  const image = await ImageManipulator.manipulate(source).renderAsync();
+async function convertToJpeg(source: string): Promise<string> {
+  const original = await moveToScratch(source);
+  const context = ImageManipulator.manipulate(original.uri, LARGEST);
+  const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  return { kind: 'photo', name, uri, bytes: await new File(uri).bytes() };
+  context.release();
+  image.release();
+  return uri;
 }
 
 export async function pickPdf(): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ type: 'application/pdf', copyToCacheDirectory: true });
-  return Promise.all(
-    (assets ?? []).map(async ({ uri, name }) => ({
-      kind: 'pdf' as const,
-      name,
-      uri,
-      bytes: await new File(uri).bytes(),
-    })),
-  );
+  return Promise.all((assets ?? []).map(({ uri, name }) => picked('pdf', name, uri)));
+}
+
+async function picked(kind: FileKind, name: string, uri: string): Promise<PickedFile> {
+  const file = await moveToScratch(uri);
+  return { kind, name, uri: file.uri, bytes: await file.bytes() };
 }

@@ -1,22 +1,16 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { newId } from '../ids';
+import { clearScratch, newScratchFile } from './scratch';
 import type { Bytes, FileKind, ShownFile } from './types';
 
-const scratch = new Directory(Paths.cache, 'shown');
-
 async function writeScratchFile(bytes: Bytes, name: string): Promise<File> {
-  const folder = new Directory(scratch, newId());
-  folder.create({ intermediates: true });
-  const file = new File(folder, name.replace(/[\\/:*?"<>|%#]/g, '-'));
+  const file = newScratchFile(name);
   await file.write(bytes);
   return file;
 }
 
-/** Removes what a crash or a share sheet left behind. */
-export function clearShownFiles(): void {
-  if (scratch.exists) scratch.delete();
-}
+/** Removes what a crash, a picker or a share sheet left behind. */
+export const clearShownFiles = clearScratch;
 
 export async function showFile(bytes: Bytes, kind: FileKind): Promise<ShownFile> {
   const file = await writeScratchFile(bytes, kind === 'pdf' ? 'document.pdf' : 'photo.jpg');
