@@ -7,7 +7,7 @@ import { isOpenInAnotherTab } from '../platform/browserTabs';
 import { clearShownFiles } from '../platform/files/showing';
 import { loadLanguage } from '../platform/language';
 import { queryClient } from '../platform/queries';
-import { ConfirmHost } from '../ui/confirm';
+import { Confirmations } from '../ui/confirm';
 import { themed } from '../ui/theme';
 import { ToastHost } from '../ui/toast';
 import { OpenInAnotherTab } from './OpenInAnotherTab';
@@ -24,20 +24,21 @@ export function AppFrame({ sidebar, children }: { sidebar?: ReactNode; children:
     <I18nProvider i18n={i18n}>
       <QueryClientProvider client={queryClient}>
         <Providers>
-          <View style={styles.app}>
-            {isOpenInAnotherTab() ? (
-              <OpenInAnotherTab />
-            ) : (
-              <>
-                {sidebar}
-                <View style={styles.screens}>
-                  {children}
-                  <ToastHost />
-                </View>
-              </>
-            )}
-          </View>
-          <ConfirmHost />
+          <Confirmations>
+            <View style={styles.app}>
+              {isOpenInAnotherTab() ? (
+                <OpenInAnotherTab />
+              ) : (
+                <>
+                  {sidebar}
+                  <View style={styles.screens}>
+                    {children}
+                    <ToastHost />
+                  </View>
+                </>
+              )}
+            </View>
+          </Confirmations>
         </Providers>
       </QueryClientProvider>
     </I18nProvider>

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
@@ -8,6 +8,10 @@ import { AboveKeyboard } from './keyboard';
 import { Row } from './layout';
 import { Text } from './Text';
 import { space, themed, useIsDesktop } from './theme';
+import { useTurnToPresent } from './useTurnToPresent';
+
+/** What may open over a dialog. iOS presents a modal over another only from inside it. */
+export const OverDialogs = createContext<ReactNode>(null);
 
 interface Props {
   title: string;
@@ -21,6 +25,7 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const insets = useSafeAreaInsets();
+  if (!useTurnToPresent()) return null;
   return (
     <Modal
       transparent
@@ -31,7 +36,7 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <AboveKeyboard>
-        <View style={[styles.stage, isDesktop && styles.centred]}>
+        <View style={[styles.stage, { paddingTop: insets.top }, isDesktop && styles.centred]}>
           <View aria-hidden style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
           <View style={[styles.panel, isDesktop ? styles.floating : { paddingBottom: insets.bottom }]}>
             <Row style={styles.header}>
@@ -46,6 +51,7 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
           </View>
         </View>
       </AboveKeyboard>
+      {use(OverDialogs)}
     </Modal>
   );
 }

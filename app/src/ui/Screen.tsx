@@ -2,12 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, use, useCallback, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { nameBrowserTab } from '../platform/browserTabs';
 import { IconButton } from './Button';
 import { AboveKeyboard, FieldScrollView } from './keyboard';
 import { Row, Stack } from './layout';
-import { goBack } from './navigation';
+import { goBack, useSystemBack } from './navigation';
 import { Text } from './Text';
 import { space, themed, useIsDesktop } from './theme';
 
@@ -47,9 +48,10 @@ export function Screen({
   const isDesktop = useIsDesktop();
   const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
 
+  useSystemBack(back);
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS === 'web') document.title = `${title} · Garage Roadside`;
+      nameBrowserTab(`${title} · Garage Roadside`);
     }, [title]),
   );
 

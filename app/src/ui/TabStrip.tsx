@@ -37,7 +37,7 @@ export function TabStrip<Value extends string>({ tabs, value, onChange, flush }:
 
   return (
     <View style={[styles.strip, !flush && styles.inset]}>
-      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView ref={scroller} horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
         <View role="tablist" style={styles.tabs}>
           {tabs.map((tab) => (
             <Touchable

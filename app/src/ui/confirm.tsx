@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { Button } from './Button';
-import { Dialog } from './Dialog';
+import { Dialog, OverDialogs } from './Dialog';
 import { Stack } from './layout';
 import { Text } from './Text';
 
@@ -27,10 +27,34 @@ export const confirm = (question: Question): Promise<boolean> =>
     useQuestion.setState({ ...question, answer }, true);
   });
 
-export function ConfirmHost(): ReactNode {
+/** The app has one host, and so has each open dialog. The newest asks. */
+const useHosts = create<string[]>(() => []);
+
+const HOST = (
+  <OverDialogs value={null}>
+    <ConfirmHost />
+  </OverDialogs>
+);
+
+/** Lets everything inside it call `confirm`. */
+export const Confirmations = ({ children }: { children: ReactNode }): ReactNode => (
+  <>
+    <OverDialogs value={HOST}>{children}</OverDialogs>
+    {HOST}
+  </>
+);
+
+function ConfirmHost(): ReactNode {
   const { t } = useLingui();
   const question = useQuestion();
-  if (!question) return null;
+  const id = useId();
+  const isNewest = useHosts((hosts) => hosts.at(-1) === id);
+  useEffect(() => {
+    useHosts.setState((hosts) => [...hosts, id], true);
+    return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
+  }, [id]);
+
+  if (!question || !isNewest) return null;
   const { title, text, confirmLabel, cancelLabel = t`Cancel`, destructive, answer } = question;
   return (
     <Dialog title={title} onClose={() => answer(false)}>

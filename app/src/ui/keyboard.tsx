@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 // Clears the footer, which rides on the keyboard.
 const ROOM_UNDER_FIELD = 110;
@@ -12,9 +12,18 @@ export const AboveKeyboard = ({ children }: { children: ReactNode }): ReactNode 
   </KeyboardAvoidingView>
 );
 
-/** Scrolls the focused field into view. */
-export const FieldScrollView = (props: ScrollViewProps): ReactNode => (
-  <KeyboardAwareScrollView bottomOffset={ROOM_UNDER_FIELD} keyboardShouldPersistTaps="handled" {...props} />
-);
+/** Scrolls the focused field into view. It belongs inside `AboveKeyboard`. */
+export function FieldScrollView(props: ScrollViewProps): ReactNode {
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={ROOM_UNDER_FIELD}
+      // The room is made already. Made twice, it would let the whole form scroll out of sight.
+      extraKeyboardSpace={-keyboardHeight}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

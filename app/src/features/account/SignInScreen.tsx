@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Brand } from '../../ui/Brand';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { FieldScrollView } from '../../ui/keyboard';
+import { AboveKeyboard, FieldScrollView } from '../../ui/keyboard';
 import { Divider, Stack } from '../../ui/layout';
 import { RoadScene } from '../../ui/RoadScene';
 import { Text } from '../../ui/Text';
@@ -24,29 +24,31 @@ export function SignInScreen({ onOpen = router.navigate }: { onOpen?: (href: str
   const insets = useSafeAreaInsets();
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <FieldScrollView style={styles.half} contentContainerStyle={styles.content}>
-        <Brand />
-        {!isDesktop && <RoadScene style={styles.banner} />}
-        <Stack gap="xs">
-          <Text variant="title" role="heading" aria-level={1}>{t`Everything your car needs`}</Text>
-          <Text color="muted">{t`Fuel, service and papers that work with no signal. Workshops, towing and fellow drivers when you need them.`}</Text>
-        </Stack>
-        <SignInForm />
-        <Divider />
-        <ButtonRow>
-          <Button
-            compact
-            variant="secondary"
-            icon={SquareParking}
-            label={t`Find my car`}
-            onPress={() => onOpen('/parking')}
-          />
-          <Button compact variant="dangerSoft" icon={Siren} label={t`SOS`} onPress={() => onOpen('/sos')} />
-        </ButtonRow>
-        <Stack align="center">
-          <LanguageChoice />
-        </Stack>
-      </FieldScrollView>
+      <AboveKeyboard>
+        <FieldScrollView style={styles.half} contentContainerStyle={styles.content}>
+          <Brand />
+          {!isDesktop && <RoadScene style={styles.banner} />}
+          <Stack gap="xs">
+            <Text variant="title" role="heading" aria-level={1}>{t`Everything your car needs`}</Text>
+            <Text color="muted">{t`Fuel, service and papers that work with no signal. Workshops, towing and fellow drivers when you need them.`}</Text>
+          </Stack>
+          <SignInForm />
+          <Divider />
+          <ButtonRow>
+            <Button
+              compact
+              variant="secondary"
+              icon={SquareParking}
+              label={t`Find my car`}
+              onPress={() => onOpen('/parking')}
+            />
+            <Button compact variant="dangerSoft" icon={Siren} label={t`SOS`} onPress={() => onOpen('/sos')} />
+          </ButtonRow>
+          <Stack align="center">
+            <LanguageChoice />
+          </Stack>
+        </FieldScrollView>
+      </AboveKeyboard>
       {isDesktop && <RoadScene style={styles.half} />}
     </View>
   );

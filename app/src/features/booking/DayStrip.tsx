@@ -22,7 +22,12 @@ export function DayStrip({ days, value, onChange, noteOn }: Props): ReactNode {
   const styles = useStyles();
   return (
     // A mouse needs the bar to scroll sideways.
-    <ScrollView horizontal showsHorizontalScrollIndicator={useIsDesktop()} style={styles.strip}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={useIsDesktop()}
+      style={styles.strip}
+    >
       <Row role="radiogroup" aria-label={t`Day`} gap="sm" align="stretch">
         {days.map((day) => {
           const isChosen = day === value;

@@ -45,7 +45,6 @@ export function MessageActions({ entry: { message, unsent, isMine }, isModerator
     onClose();
   }
 
-  // The question is asked in this same sheet: iOS cannot present one while another is closing.
   return (
     <Dialog title={isConfirming ? t`Remove this message?` : sender.username} onClose={onClose}>
       <Text color="muted" numberOfLines={4}>

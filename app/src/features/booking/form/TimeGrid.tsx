@@ -18,7 +18,7 @@ export function TimeGrid({ starts, value, onChange, disabled }: Props): ReactNod
   const { t } = useLingui();
   const styles = useStyles();
   return (
-    <ScrollView nestedScrollEnabled style={styles.frame}>
+    <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.frame}>
       <View role="radiogroup" aria-label={t`Time`} style={styles.grid}>
         {starts.map((start) => (
           <Touchable

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { hasCode } from '@garage/core/api/errors';
 import type { Row } from '@garage/core/garage/tables';
@@ -10,7 +10,6 @@ import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { Notice } from '../../../ui/Notice';
 import { Loaded } from '../../../ui/states';
-import { toast } from '../../../ui/toast';
 import { formHref } from '../kinds';
 import { ReadOnly } from '../readOnly';
 import { useVehicleFile } from '../useVehicleFile';
@@ -24,8 +23,8 @@ interface Props {
 export function DocumentViewer({ document: { id, vehicleId, fileId, fileKind }, title, onClose }: Props): ReactNode {
   const { t } = useLingui();
   const file = useVehicleFile(fileId, fileKind, 'full');
-  const open = (uri: string): Promise<void> =>
-    openInViewer(uri).catch(() => toast(t`No app on this phone can open this file.`));
+  const [hasNoViewer, setHasNoViewer] = useState(false);
+  const open = (uri: string): Promise<void> => openInViewer(uri).catch(() => setHasNoViewer(true));
   return (
     <Dialog title={title} onClose={onClose}>
       {hasCode(file.error, 'not_found') ? (
@@ -49,6 +48,7 @@ export function DocumentViewer({ document: { id, vehicleId, fileId, fileKind }, 
           )}
         </Loaded>
       )}
+      {hasNoViewer && <Notice tone="warning" text={t`No app on this phone can open this file.`} />}
       {!use(ReadOnly) && (
         <Button
           variant="secondary"
