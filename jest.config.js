@@ -25,7 +25,7 @@ function phone(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: fromRoot('app'),
     roots: ['src', fromRoot('test/phone')],
-    testMatch: ['**/*.test.tsx', `**/*.test.${platform}.tsx`],
+    testMatch: ['**/*.test.tsx'],
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
       ignoredPackages.replace('(.pnpm|', `(.pnpm|${ESM_ONLY}|`),
@@ -34,7 +34,9 @@ function phone(platform) {
     ],
     globalSetup: fromRoot('test/phone/support/startServer.js'),
     globalTeardown: fromRoot('test/phone/support/stopServer.js'),
-    setupFilesAfterEnv: ['native', 'map', 'widget'].map((kind) => fromRoot(`test/phone/support/${kind}Modules.ts`)),
+    setupFilesAfterEnv: ['runtime', 'nativeModules', 'mapModules', 'widgetModules'].map((name) =>
+      fromRoot(`test/phone/support/${name}.ts`),
+    ),
   };
 }
 

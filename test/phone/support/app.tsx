@@ -1,6 +1,7 @@
 import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, usePathname } from 'expo-router';
+import { format } from 'node:util';
 import { requestCode, verifyCode } from '@garage/core/account/contracts';
 import { createApiClient } from '@garage/core/api/client';
 import { newId } from '../../../app/src/platform/ids';
@@ -10,20 +11,28 @@ import { clearDevice } from '../../../app/src/shell/clearDevice';
 import { openGarage } from '../../../app/src/store/garage/openGarage';
 import { phone } from './phone.ts';
 
-export const ROUTES_DIR = `${__dirname}/../../../app/src/app`;
+const ROUTES_DIR = `${__dirname}/../../../app/src/app`;
+const routes = getMockContext(ROUTES_DIR);
+export const ROUTE_FILES = routes.keys();
+
+// With a cold cache Babel takes minutes. Loaded here, and not on first use, the app does not eat a test's time.
+ROUTE_FILES.forEach(routes);
+jest.requireActual('../../../app/src/platform/map/DrawnMap');
+for (const lazy of ['Animated', 'FlatList', 'Image', 'Modal', 'Pressable', 'ScrollView', 'Switch', 'TextInput'])
+  void jest.requireActual('react-native')[lazy];
 
 configure({ asyncUtilTimeout: 30_000 });
 
+/** Any that is left when a test ends fails it. */
+export const loggedErrors = [];
 // Real replies and real timers change the screen between a test's steps, as they do for a user.
-const logError = console.error;
-console.error = (message, ...rest) => /\bact\(/.test(String(message)) || logError(message, ...rest);
+console.error = (...parts) => /\bact\(/.test(String(parts[0])) || loggedErrors.push(format(...parts));
 
 const asNew = { ...phone };
 afterEach(async () => {
   await cleanup();
-  const session = useSession.getState();
-  if (session) await clearDevice(await openGarage(session.profile.email));
   Object.assign(phone, asNew, { handedOver: [] });
+  expect(loggedErrors.splice(0)).toEqual([]);
 });
 
 const clientWith = (token) => createApiClient({ baseUrl: serverUrl, token, fetch });
@@ -43,10 +52,22 @@ export async function signUp() {
   return { ...profile, ...clientWith(token), token };
 }
 
-/** Starts the whole app on a route, signed in as the user, or signed out for null. */
-export async function launch(user, path = '/') {
+const seen = jest.fn();
+export const currentPath = () => seen.mock.lastCall[0];
+
+const rootLayout = routes('./_layout.tsx');
+function WatchedLayout() {
+  seen(usePathname());
+  return <rootLayout.default />;
+}
+
+/** Starts the whole app on a route, signed in as the user, or signed out for null. Anyone else is signed out first. */
+export async function launch(user, path = '/', moreRoutes = {}) {
+  const last = useSession.getState()?.profile;
+  if (last && last.id !== user?.id) await clearDevice(await openGarage(last.email));
+  const overrides = { _layout: { ...rootLayout, default: WatchedLayout }, ...moreRoutes };
   if (user) keepSession({ token: user.token, profile: user });
-  await render(<ExpoRoot context={getMockContext(ROUTES_DIR)} location={path} />);
+  await render(<ExpoRoot context={getMockContext({ appDir: ROUTES_DIR, overrides })} location={path} />);
 }
 
 export const tap = async (name) =>

@@ -32,6 +32,9 @@ export class File extends Entry {
   get parentDirectory() {
     return new Directory(this.uri.replace(/\/[^/]*$/, ''));
   }
+  get size() {
+    return phone.files.get(this.uri).length;
+  }
   async write(bytes) {
     phone.files.set(this.uri, bytes);
   }

@@ -1,23 +1,9 @@
 // Stands in for the native side of each module. All of the app's own code runs as it does on a phone.
+// The router's testing library brings those for gestures and animation, and must come before any of the app.
+import 'expo-router/testing-library';
 import * as mockFileSystem from './fileSystem.ts';
 import { openNodeSql as mockOpenSql } from '../../support/nodeSql.ts';
 import { phone as mockPhone } from './phone.ts';
-
-// jest-expo replaces the network with stubs, and these tests talk to a real server.
-const node = process.getBuiltinModule('node:vm').runInThisContext('globalThis');
-for (const name of [
-  'fetch',
-  'Request',
-  'Response',
-  'Headers',
-  'FormData',
-  'Blob',
-  'AbortController',
-  'AbortSignal',
-  'WebSocket',
-]) {
-  Object.defineProperty(globalThis, name, { value: node[name], configurable: true, writable: true });
-}
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
@@ -31,7 +17,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: process.getBuiltinModule('node:crypto').randomUUID }));
 jest.mock('expo-file-system', () => mockFileSystem);
 jest.mock('expo-sharing', () => ({ shareAsync: async (uri) => void mockPhone.handedOver.push(uri) }));
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockOpenSql() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async (name) => (mockPhone.databases[name] ??= mockOpenSql()) }));
 
 jest.mock('expo-sqlite/kv-store', () => {
   const values = new Map();
@@ -54,15 +40,18 @@ jest.mock('expo-notifications', () => {
   const nothing = async () => undefined;
   return {
     AndroidImportance: {},
+    PermissionStatus: { DENIED: 'denied' },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     getPermissionsAsync: permission,
     requestPermissionsAsync: permission,
     scheduleNotificationAsync: async (request) => mockPhone.scheduled.push(request),
     cancelAllScheduledNotificationsAsync: async () => mockPhone.scheduled.splice(0),
-    getLastNotificationResponse: () => null,
+    getLastNotificationResponse: () =>
+      mockPhone.tappedRoute && { notification: { request: { content: { data: { route: mockPhone.tappedRoute } } } } },
+    clearLastNotificationResponse: () => void (mockPhone.tappedRoute = null),
     addNotificationResponseReceivedListener: () => ({ remove: nothing }),
     setNotificationHandler: nothing,
-    setNotificationChannelAsync: nothing,
+    setNotificationChannelAsync: async (id) => mockPhone.channels.add(id),
     dismissAllNotificationsAsync: nothing,
     unregisterForNotificationsAsync: nothing,
   };
@@ -105,9 +94,22 @@ jest.mock('react-native-image-picker', () => {
   return { launchCamera: launch, launchImageLibrary: launch };
 });
 
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: {},
-  ImageManipulator: { manipulate: (uri) => ({ renderAsync: async () => ({ saveAsync: async () => ({ uri }) }) }) },
+jest.mock('expo-image-manipulator', () => {
+  const release = () => undefined;
+  async function save(source, uri = 'file:///cache/ImageManipulator/saved.jpg') {
+    mockPhone.files.set(uri, mockPhone.files.get(source));
+    return { uri };
+  }
+  const manipulate = (uri) => ({ release, renderAsync: async () => ({ release, saveAsync: () => save(uri) }) });
+  return { SaveFormat: {}, ImageManipulator: { manipulate } };
+});
+
+jest.mock('expo-document-picker', () => ({
+  async getDocumentAsync() {
+    const uri = 'file:///cache/DocumentPicker/copy';
+    mockPhone.files.set(uri, mockPhone.document.bytes);
+    return { assets: [{ uri, name: mockPhone.document.name }] };
+  },
 }));
 
 // With no layout engine, a list would measure itself as empty.

@@ -2,7 +2,12 @@
 export const phone = {
   keychain: new Map(),
   files: new Map(),
+  databases: {},
   notificationsAllowed: true,
+  /** Android's notification channels. */
+  channels: new Set(),
+  /** The route of the notification whose tap starts the app. */
+  tappedRoute: null,
   scheduled: [],
   /** `granted`, `denied` or `undetermined`; when asked, the user allows. */
   locationPermission: 'granted',
@@ -12,6 +17,8 @@ export const phone = {
   heading: null,
   /** The bytes that the camera and the photo library give, or `denied`. */
   photo: 'denied',
+  /** The `name` and `bytes` that the document picker gives. */
+  document: null,
   /** Addresses of the files that were handed to the share sheet or the system's viewer. */
   handedOver: [],
 };

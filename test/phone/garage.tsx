@@ -1,6 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { pullChanges } from '@garage/core/garage/contracts';
+import { previewImport } from '@garage/core/imports/contracts';
 import { addDays, dayOf } from '@garage/core/measures/days';
+import { pickAnyFile } from '../../app/src/platform/files/anyFile';
 import { newId } from '../../app/src/platform/ids';
 import { addVehicle } from '../../dev/records.ts';
 import { launch, mailedCode, signUp, tap, type } from './support/app.tsx';
@@ -54,6 +57,7 @@ test('the soonest 60 reminders are scheduled for 09:00, until their toggle is sw
     content: { title: 'Job 1', data: { route: `/vehicles/${vehicleId}?tab=reminders` } },
     trigger: { date: new Date(`${addDays(today, 1)}T09:00:00`) },
   });
+  expect([...phone.channels]).toEqual(Platform.OS === 'android' ? [phone.scheduled[0].trigger.channelId] : []);
 
   await fireEvent(await screen.findByLabelText('Reminders'), 'valueChange', false);
   await waitFor(() => expect(phone.scheduled).toEqual([]));
@@ -78,13 +82,21 @@ test('a refused camera leads to the settings, and a photographed document is kep
   await screen.findByRole('button', { name: 'Delete Registration' });
   await tap('Back');
   await screen.findByText('Everything is synced');
-  const keptFiles = () => [...phone.files.keys()].filter((uri) => uri.startsWith('file:///documents'));
-  expect(keptFiles()).toHaveLength(1);
+  expect([...phone.files.keys()].filter((uri) => uri.startsWith('file:///documents'))).toHaveLength(1);
 
   await tap('Profile');
   await tap('Sign out');
   await fireEvent.press(await screen.findByLabelText('Sign out'));
   await screen.findByLabelText('Email');
-  expect(keptFiles()).toEqual([]);
+  expect([...phone.files.keys()]).toEqual([]);
   expect(phone.keychain.size).toBe(0);
+});
+
+test('a picked file goes to the server as multipart', async () => {
+  const owner = await signUp();
+  const csv = 'Date,Odometer (km),Litres,Total price\n2025-03-14,10000,40,150\n';
+  phone.document = { name: 'საწვავი 2025.csv', bytes: new TextEncoder().encode(csv) };
+  const upload = new FormData();
+  upload.append('file', await pickAnyFile());
+  expect(await owner.call(previewImport, {}, { upload })).toMatchObject({ rows: { read: 1 } });
 });

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import keyValues from 'expo-sqlite/kv-store';
 import { chooseLanguage } from '../../app/src/platform/language';
-import { openNodeSql as mockOpenSql } from '../support/nodeSql.ts';
 import { homeScreen } from './support/homeScreen.ts';
 import { parkOn, widgetJourneys, widgetNameFor } from './support/widgetJourneys.tsx';
-
-// Databases that are still there after a restart.
-const mockDisk = {};
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async (name) => (mockDisk[name] ??= mockOpenSql()) }));
 
 const wordsOf = ({ props, children }) => (props.text ? [props.text] : children.flatMap(wordsOf));
 
@@ -21,7 +16,7 @@ function look() {
 async function restartPhone() {
   jest.doMock('expo-sqlite/kv-store', () => keyValues);
   await jest.isolateModulesAsync(async () => {
-    const registering = jest.spyOn((await import('react-native')).AppRegistry, 'registerHeadlessTask');
+    const registering = jest.spyOn(jest.requireActual('react-native').AppRegistry, 'registerHeadlessTask');
     await import('../../app/index.ts');
     const [[, provideTask]] = registering.mock.calls;
     homeScreen.android = {};
@@ -30,6 +25,7 @@ async function restartPhone() {
 }
 
 widgetJourneys(look);
+afterEach(() => chooseLanguage('en'));
 
 test("after a restart with the app closed, the widget shows the pin in light and dark and in the user's language", async () => {
   await parkOn('B2');
