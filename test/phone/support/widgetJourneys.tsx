@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import config from '../../../app/app.config.ts';
 import '../../../app/index.ts';
+import { requestLocation } from '../../../app/src/platform/location/useLocation';
 import { removePin } from '../../../app/src/store/parking/savedPin';
 import { launch, signUp, tap, type } from './app.tsx';
 import { phone } from './phone.ts';
@@ -81,6 +82,7 @@ export function widgetJourneys(look) {
 
   test('with location denied, saving is disabled and leads to the settings', async () => {
     phone.locationPermission = 'denied';
+    await requestLocation();
     await launch(null, '/parking');
     await tap('Open settings');
     expect(Linking.openSettings).toHaveBeenCalled();
