@@ -2,13 +2,15 @@ import { expoNotifier } from './adapters/expoNotifier.ts';
 import { openAiAnalyzer } from './adapters/openAiAnalyzer.ts';
 import { smtpMailer } from './adapters/smtpMailer.ts';
 import { systemClock } from './adapters/systemClock.ts';
-import { createServer } from './createServer.ts';
 import { stopOnSignals } from './platform/shutdown.ts';
+import { keepHeapSmall } from './platform/smallHeap.ts';
 import { readModelSettings, readSettings, WEBSITE_DIR } from './settings.ts';
 
 async function main(): Promise<void> {
   const env = readSettings(process.env);
   const model = readModelSettings(process.env);
+  keepHeapSmall();
+  const { createServer } = await import('./createServer.ts');
   const { http } = await createServer(
     {
       databaseUrl: env.DATABASE_URL,

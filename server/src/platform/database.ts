@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from './log.ts';
+import { watchForSilence } from './silence.ts';
 
 /** Each feature adds its tables to this interface, in its `tables.ts`. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -19,10 +20,15 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOSt
 types.setTypeParser(builtins.INT8, Number);
 
 export function openPool(connectionString: string, log: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 10_000, keepAlive: true });
-  // Without listeners, a dropped connection would end the process. The query that was running fails by itself.
+  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 10_000, keepAlive: true,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types do not say so.
+    onConnect(client) {
+  // Without a listener, a dropped connection would end the process. The query that was running fails by itself.
+      client.on('error', () => undefined);
+      return watchForSilence(client as pg.Client, connectionString);
+    },
+  });
   pool.on('error', (error) => log.warn({ reason: error.message }, 'An idle database connection was lost'));
-  pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
 }
 

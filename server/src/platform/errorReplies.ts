@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ApiError, errors } from '@garage/core/api/errors';
+import { isOutage } from './outages.ts';
 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -15,13 +16,16 @@ function toApiError(error: FastifyError): ApiError {
   }
   if (statusCode === 413) return errors.too_large();
   if (statusCode === 429) return errors.rate_limited();
-  return statusCode < 500 ? new ApiError(statusCode, 'invalid', message) : errors.server_error();
+  if (statusCode < 500) return new ApiError(statusCode, 'invalid', message);
+  return isOutage(error) ? errors.unavailable() : errors.server_error();
 }
 
 /** Answers every failure as `{code, message, …}`. */
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { status, code, message, details } = toApiError(error);
-  if (code === 'server_error') request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  if (code === 'server_error' || code === 'unavailable') {
+request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+}
   if (typeof details.retryAfterSeconds === 'number') reply.header('retry-after', details.retryAfterSeconds);
   return reply
     .code(status)

@@ -18,6 +18,16 @@ interface Payload {
 const TASKS = 'tasks';
 const CHORES = 'chores';
 
+// A task is tried for about an hour, to outlast an outage. A chore comes round again anyway.
+const RETRIES = {
+  [TASKS]: { retryLimit: 65, retryDelay: 1, retryBackoff: true, retryDelayMax: 60 },
+  [CHORES]: { retryLimit: 3, retryDelay: 10, retryBackoff: true },
+};
+
+// How soon the jobs of a process that died are handed to another.
+const HEARTBEAT_SECONDS = 10;
+const SUPERVISION = { superviseIntervalSeconds: 5, monitorIntervalSeconds: 4 };
+
 /** Background work, shared by all server processes through PostgreSQL. */
 export class Jobs {
   readonly #boss: PgBoss;
@@ -27,19 +37,16 @@ export class Jobs {
 
   constructor(pool: pg.Pool, log: Logger) {
     this.#log = log;
-    this.#boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+    this.#boss = new PgBoss({ ...SUPERVISION, db: { executeSql: (text, values) => pool.query(text, values) } });
     this.#boss.on('error', (err) => log.warn({ err }, 'The job queue failed'));
   }
 
   async connect(): Promise<void> {
     await this.#boss.start();
-    for (const queue of [TASKS, CHORES]) {
-      await this.#boss.createQueue(queue, {
-        retryLimit: 3,
-        retryDelay: 10,
-        retryBackoff: true,
-        deleteAfterSeconds: 60,
-      });
+    for (const [queue, retries] of Object.entries(RETRIES)) {
+      // Creating leaves a queue that exists as it is.
+      await this.#boss.createQueue(queue);
+      await this.#boss.updateQueue(queue, { ...retries, heartbeatSeconds: HEARTBEAT_SECONDS, deleteAfterSeconds: 60 });
     }
   }
 
