@@ -20,10 +20,15 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOSt
 types.setTypeParser(builtins.INT8, Number);
 
 export function openPool(connectionString: string, log: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 10_000, keepAlive: true,
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types do not say so.
     onConnect(client) {
-  // Without a listener, a dropped connection would end the process. The query that was running fails by itself.
+      // Without a listener, a dropped connection would end the process. The query that was running fails by itself.
       client.on('error', () => undefined);
       return watchForSilence(client as pg.Client, connectionString);
     },

@@ -24,8 +24,8 @@ function toApiError(error: FastifyError): ApiError {
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { status, code, message, details } = toApiError(error);
   if (code === 'server_error' || code === 'unavailable') {
-request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-}
+    request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  }
   if (typeof details.retryAfterSeconds === 'number') reply.header('retry-after', details.retryAfterSeconds);
   return reply
     .code(status)

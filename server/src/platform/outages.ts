@@ -10,7 +10,7 @@ const PASSING_MESSAGES = [
   'Client has encountered a connection error',
   'timeout exceeded when trying to connect',
   'timeout expired',
-    SILENT_DATABASE,
+  SILENT_DATABASE,
   'Task queue is at limit',
 ];
 
