@@ -2,11 +2,13 @@ import { ApiError } from '@garage/core/api/errors';
 import { CHILD_TABLES, type AnyRow } from '@garage/core/garage/tables';
 import type { Preview } from '@garage/core/imports/preview';
 import { dayOf } from '@garage/core/measures/days';
-import type { Database } from '../../platform/database.ts';
+import { inParts } from '../../platform/cursor.ts';
+import type { Database, Transaction } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { inWorker } from '../../platform/workers.ts';
 import { anyOf, vehiclesOf } from '../garage/reads.ts';
 import { synced } from '../garage/tables.ts';
+import { inSnapshot } from '../sharing/access.ts';
 import { fingerprintOf, IDENTIFYING_FIELDS } from './fingerprints.ts';
 import type planImport from './plan/planImport.ts';
 import type { Plan, PlanRequest } from './plan/planImport.ts';
@@ -24,7 +26,7 @@ export async function planFor(
 ): Promise<Plan> {
   const owner = db.selectFrom('profiles').select('language').where('id', '=', ownerId);
   const { language } = await owner.executeTakeFirstOrThrow();
-  const garage = await knownVehicles(db, ownerId);
+  const garage = await inSnapshot(db, (snapshot) => knownVehicles(snapshot, ownerId));
   const request = { path, options, purpose, language, garage, today: dayOf(clock.now()) };
   const result = await inWorker<typeof planImport>(PLANNER, request);
   if ('refusal' in result) throw new ApiError(...result.refusal);
@@ -34,25 +36,26 @@ export async function planFor(
 export const previewFile = async (platform: Platform, ownerId: string, upload: UploadedFile): Promise<Preview> =>
   (await planFor(platform, ownerId, upload, 'preview')).preview;
 
-async function knownVehicles(db: Database, ownerId: string): Promise<KnownVehicle[]> {
-  const vehicles = await vehiclesOf(db, ownerId);
+async function knownVehicles(snapshot: Transaction, ownerId: string): Promise<KnownVehicle[]> {
+  const vehicles = await vehiclesOf(snapshot, ownerId);
   const known = new Map(vehicles.map((vehicle): [string, KnownVehicle] => [vehicle.id, { vehicle, fingerprints: [] }]));
   const edited = new Map<string, string>();
 
   for (const table of CHILD_TABLES) {
-    const rows = await synced(db)
+    const records = synced(snapshot)
       .selectFrom(table)
       .select(['id', 'vehicleId', 'editedAt', ...IDENTIFYING_FIELDS[table]])
       .where('ownerId', '=', ownerId)
-      .$castTo<AnyRow>()
-      .execute();
-    for (const row of rows) {
-      const fingerprint = fingerprintOf(table, row);
-      known.get(String(row.vehicleId))?.fingerprints.push(fingerprint);
-      if (row.editedAt) edited.set(row.id, fingerprint);
+      .$castTo<AnyRow>();
+    for await (const rows of inParts(snapshot, records)) {
+      for (const row of rows) {
+        const fingerprint = fingerprintOf(table, row);
+        known.get(String(row.vehicleId))?.fingerprints.push(fingerprint);
+        if (row.editedAt) edited.set(row.id, fingerprint);
+      }
     }
   }
-  if (edited.size > 0) await addOriginals(db, known, edited);
+  if (edited.size > 0) await addOriginals(snapshot, known, edited);
   return [...known.values()];
 }
 

@@ -1,17 +1,17 @@
-import { Readable } from 'node:stream';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { stringify, type Options } from 'csv-stringify/sync';
-import { inChunksOf } from '@garage/core/api/chunks';
+import { sql, type Expression } from 'kysely';
 import { isLiquid, type Fuel } from '@garage/core/garage/fuels';
-import { vehicleName, type AnyRow, type Table, type Vehicle, type VehicleRecords } from '@garage/core/garage/tables';
+import { fieldNames, vehicleName, type AnyRow, type Table, type Vehicle } from '@garage/core/garage/tables';
 import type { Separator } from '@garage/core/imports/export/contracts';
-import { compareDays } from '@garage/core/measures/days';
 import { toMajor } from '@garage/core/measures/money';
 import { fromKm, fromLitres, KM_PER, LITRES_PER, roundTo, toKm, toLitres } from '@garage/core/measures/units';
+import { inParts } from '../../../platform/cursor.ts';
+import type { Transaction } from '../../../platform/database.ts';
+import { rowColumns, synced } from '../../garage/tables.ts';
 import { fieldColumnsOf, guardText, type FieldColumn } from './columns.ts';
 
 export interface Exported {
-  garage: VehicleRecords[];
+  vehicles: Vehicle[];
   separator: Separator;
   /** Where each photo and document lies in the archive, by its id. */
   filePaths: Map<string, string>;
@@ -20,12 +20,12 @@ export interface Exported {
 type Cell = string | number;
 type Column = [header: string, cellOf: (row: AnyRow, vehicle: Vehicle) => Cell];
 
-const ROWS_AT_ONCE = 500;
-
-export const csvOf = (table: Table, exported: Exported): Readable =>
-  Readable.from(linesOf(table, exported), { objectMode: false });
-
-async function* linesOf(table: Table, { garage, separator, filePaths }: Exported): AsyncGenerator<string> {
+/** The text is held whole, so that a slow download does not keep a database connection. */
+export async function csvOf(
+  snapshot: Transaction,
+  table: Table,
+  { vehicles, separator, filePaths }: Exported,
+): Promise<Buffer> {
   const columns = columnsOf(table, filePaths);
   const options: Options = {
     delimiter: separator === 'comma' ? ',' : ';',
@@ -34,22 +34,26 @@ async function* linesOf(table: Table, { garage, separator, filePaths }: Exported
     cast: { string: guardText, number: (value) => String(value).replace('.', separator === 'comma' ? '.' : ',') },
   };
   // The byte-order mark is what makes Excel read Georgian and Russian.
-  yield stringify([columns.map(([header]) => header)], { ...options, bom: true });
-  for (const records of garage) {
-    const rows = (table === 'vehicles' ? [records.vehicle] : records[table]) as AnyRow[];
-    for (const chunk of inChunksOf(ROWS_AT_ONCE, rows.toSorted(oldestFirst))) {
-      yield stringify(
-        chunk.map((row) => columns.map(([, cellOf]) => cellOf(row, records.vehicle))),
-        options,
-      );
-      await letOthersRun();
+  const parts = [Buffer.from(stringify([columns.map(([header]) => header)], { ...options, bom: true }))];
+  for (const vehicle of vehicles) {
+    for await (const rows of inParts(snapshot, oldestFirst(snapshot, table, vehicle.id))) {
+      const lines = rows.map((row) => columns.map(([, cellOf]) => cellOf(row, vehicle)));
+      parts.push(Buffer.from(stringify(lines, options)));
     }
   }
+  return Buffer.concat(parts);
 }
 
-const dayOfRow = (row: AnyRow): string => String(row.date ?? row.installedOn ?? row.dueDate ?? row.receivedAt);
-const oldestFirst = (a: AnyRow, b: AnyRow): number =>
-  compareDays(dayOfRow(a), dayOfRow(b)) || Number(a.odometerKm ?? 0) - Number(b.odometerKm ?? 0);
+function oldestFirst(snapshot: Transaction, table: Table, vehicleId: string): Expression<AnyRow> {
+  const fields: string[] = fieldNames(table);
+  const order = ['date', 'installedOn', 'dueDate', 'odometerKm'].filter((field) => fields.includes(field));
+  return synced(snapshot)
+    .selectFrom(table)
+    .select(rowColumns(table))
+    .where(table === 'vehicles' ? 'id' : 'vehicleId', '=', vehicleId)
+    .orderBy(sql.join([...order, 'receivedAt'].map((field) => sql.ref(field))))
+    .$castTo<AnyRow>();
+}
 
 function columnsOf(table: Table, filePaths: Exported['filePaths']): Column[] {
   const fields = fieldColumnsOf(table);
