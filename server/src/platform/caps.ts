@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { sql } from 'kysely';
+import { sql, type InsertQueryBuilder } from 'kysely';
 import { errors } from '@garage/core/api/errors';
 import { instantAfter, type Instant } from '@garage/core/measures/time';
 import type { Clock } from '../ports/clock.ts';
-import type { Database } from './database.ts';
+import type { Database, Tables } from './database.ts';
 
 declare module './database.ts' {
   interface Tables {
@@ -27,11 +27,15 @@ interface Dependencies {
 const keyOf = (cap: Cap, subject: string): string =>
   `${cap.name}:${createHash('sha256').update(subject).digest('base64url')}`;
 
-/** Counts one use, and throws `rate_limited` past the cap. Pass a transaction as `db` to count only if it commits. */
-export async function spend({ db, clock }: Dependencies, cap: Cap, subject: string): Promise<void> {
+/** The statement behind `spend`, for a busy query to carry along and so save a commit. */
+export function counting(
+  { db, clock }: Dependencies,
+  cap: Cap,
+  subject: string,
+): InsertQueryBuilder<Tables, 'rateLimits', { used: number; resetsAt: Instant }> {
   const now = clock.now();
   const lapsed = sql<boolean>`rate_limits.resets_at <= ${now}`;
-  const { used, resetsAt } = await db
+  return db
     .insertInto('rateLimits')
     .values({ key: keyOf(cap, subject), used: 1, resetsAt: instantAfter(now, cap.windowMs) })
     .onConflict((conflict) =>
@@ -40,10 +44,14 @@ export async function spend({ db, clock }: Dependencies, cap: Cap, subject: stri
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
       }),
     )
-    .returning(['used', 'resetsAt'])
-    .executeTakeFirstOrThrow();
+    .returning(['used', 'resetsAt']);
+}
+
+/** Counts one use, and throws `rate_limited` past the cap. Pass a transaction as `db` to count only if it commits. */
+export async function spend({ db, clock }: Dependencies, cap: Cap, subject: string): Promise<void> {
+  const { used, resetsAt } = await counting({ db, clock }, cap, subject).executeTakeFirstOrThrow();
   if (used > cap.limit) {
-    throw errors.rate_limited({ retryAfterSeconds: Math.ceil((Date.parse(resetsAt) - now.getTime()) / 1000) });
+    throw errors.rate_limited({ retryAfterSeconds: Math.ceil((Date.parse(resetsAt) - clock.now().getTime()) / 1000) });
   }
 }
 
