@@ -11,11 +11,19 @@ import { remembered } from './remembered';
 /** Each in itself, so that anyone can find their own. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ka: 'ქართული', ru: 'Русский' };
 
+/** date-fns abbreviates Russian weekdays to three letters, where Russians write two. */
+function withShortWeekdays(locale: Locale): Locale {
+  const day: Locale['localize']['day'] = (value, options) =>
+    locale.localize.day(value, options?.width === 'abbreviated' ? { ...options, width: 'short' } : options);
+  return { ...locale, localize: { ...locale.localize, day } };
+}
+
 // English stands in the source, and the others are fetched only when chosen.
 const LOADERS: Record<Language, () => Promise<[{ messages: Messages }, Locale]>> = {
   en: () => Promise.resolve([{ messages: {} }, enUS]),
   ka: () => Promise.all([import('../locales/ka'), import('date-fns/locale/ka').then(({ ka }) => ka)]),
-  ru: () => Promise.all([import('../locales/ru'), import('date-fns/locale/ru').then(({ ru }) => ru)]),
+  ru: () =>
+    Promise.all([import('../locales/ru'), import('date-fns/locale/ru').then(({ ru }) => withShortWeekdays(ru))]),
 };
 
 const choice = remembered<{ language: Language | null }>('device', 'language', { language: null });

@@ -53,7 +53,7 @@ export function Sidebar(): ReactNode {
 
 const useStyles = themed((colors) => ({
   sidebar: {
-    width: 248,
+    width: 260,
     padding: space.md,
     backgroundColor: colors.surface,
     borderRightWidth: 1,

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   },
   beforeControls: { paddingRight: space.xs },
   more: { paddingTop: space.xs, gap: space.xs },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
 });

@@ -69,7 +69,7 @@ const useStyles = themed((colors) => ({
   tab: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

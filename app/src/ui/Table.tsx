@@ -27,7 +27,7 @@ export const TableHead = ({ columns, controlsWidth = 0 }: Layout): ReactNode => 
   <View style={[styles.cells, { marginRight: controlsWidth }]}>
     {columns.map((column) => (
       <View key={column.label} style={cellStyle(column)}>
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text variant="caption" color="muted" align={column.numeric ? 'right' : undefined} numberOfLines={2}>
           {column.label}
         </Text>
       </View>

@@ -19,6 +19,7 @@ const light = {
   success: '#17693F',
   successSoft: '#DEF2E6',
   scrim: 'rgba(6, 16, 21, 0.5)',
+  star: '#C77D0A',
   series: ['#00708F', '#E0952B', '#6C63B5', '#3E9B6E', '#B95F8F', '#8496A1'],
 };
 
@@ -42,6 +43,7 @@ const dark: Colors = {
   success: '#72D39F',
   successSoft: '#123323',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  star: '#F2BE66',
   series: ['#4FB9D6', '#EDAE55', '#9C94E0', '#62C293', '#DB8CB6', '#8496A1'],
 };
 

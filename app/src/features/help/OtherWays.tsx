@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
-import { Card, Row, Stack } from '../../ui/layout';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Card, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { EmergencyCallButton } from '../sos/EmergencyCallButton';
 
@@ -11,14 +11,10 @@ import { EmergencyCallButton } from '../sos/EmergencyCallButton';
 export function EmergencyButtons(): ReactNode {
   const { t } = useLingui();
   return (
-    <Row wrap>
-      <View style={styles.half}>
-        <Button variant="secondary" icon={Truck} label={t`Find towing`} href="/sos" />
-      </View>
-      <View style={styles.half}>
-        <EmergencyCallButton variant="dangerSoft" />
-      </View>
-    </Row>
+    <ButtonRow>
+      <Button variant="secondary" icon={Truck} label={t`Find towing`} href="/sos" />
+      <EmergencyCallButton variant="dangerSoft" />
+    </ButtonRow>
   );
 }
 
@@ -36,5 +32,3 @@ export function OtherWays({ children }: { children?: ReactNode }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, maxWidth: '100%' } });

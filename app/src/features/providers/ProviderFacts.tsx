@@ -28,12 +28,12 @@ export function ProviderFacts({ provider: { rating, ratingCount, hours, source }
 }
 
 function Rating({ rating, count }: { rating: number; count: number }): ReactNode {
-  const { warning } = useColors();
+  const { star } = useColors();
   const stars = format.number(rating, 1);
   const label = plural(count, { one: `Rated ${stars} after # visit`, other: `Rated ${stars} after # visits` });
   return (
     <Row gap="xs" accessible role="img" aria-label={label}>
-      <Star size={14} color={warning} fill={warning} />
+      <Star size={14} color={star} fill={star} />
       <Text variant="label">{stars}</Text>
       <Text variant="caption" color="muted">{`(${format.number(count)})`}</Text>
     </Row>

@@ -18,7 +18,7 @@ import { BOOKING_TEXTS } from '../texts';
 
 export function AfterVisit({ appointment: { id, stars, vehicleId } }: { appointment: Appointment }): ReactNode {
   const { t } = useLingui();
-  const { warning, outline } = useColors();
+  const { star, outline } = useColors();
   const { sync } = useGarage();
   const rating = useApiMutation(rateVisit, { refreshes: [getAppointments] });
   const shown = (rating.isPending ? rating.variables.body.stars : stars) ?? 0;
@@ -39,7 +39,7 @@ export function AfterVisit({ appointment: { id, stars, vehicleId } }: { appointm
               onPress={() => rating.mutate({ params: { appointmentId: id }, body: { stars: count } })}
               style={styles.star}
             >
-              <Star size={28} color={count <= shown ? warning : outline} fill={count <= shown ? warning : 'none'} />
+              <Star size={28} color={count <= shown ? star : outline} fill={count <= shown ? star : 'none'} />
             </Touchable>
           ))}
         </Row>

@@ -10,7 +10,7 @@ import { useApiQuery } from '../../../platform/queries';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { format, joined } from '../../../ui/format';
-import { Section } from '../../../ui/layout';
+import { Row, Section } from '../../../ui/layout';
 import { List } from '../../../ui/List';
 import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
@@ -71,14 +71,17 @@ function EventRow({ gathering, here }: { gathering: Gathering; here: Position | 
     <ListRow
       leading={<DateTile instant={startsAt} />}
       title={title}
-      subtitle={joined(
-        format.dayAndTime(startsAt),
-        here && format.metres(distanceBetween(here, gathering)),
-        going > 0 && plural(going, { one: '# going', other: '# going' }),
-      )}
+      subtitle={joined(format.dayAndTime(startsAt), here && format.metres(distanceBetween(here, gathering)))}
       href={`/events/${id}`}
     >
-      {isGoing && <Badge tone="success" label={t`You are going`} />}
+      {going > 0 && (
+        <Row gap="sm" wrap>
+          <Text variant="caption" color="muted">
+            {plural(going, { one: '# going', other: '# going' })}
+          </Text>
+          {isGoing && <Badge tone="success" label={t`You are going`} />}
+        </Row>
+      )}
     </ListRow>
   );
 }

@@ -37,8 +37,14 @@ export function NavigateScreen({ pin }: { pin: ParkingPin }): ReactNode {
       actions={<IconButton icon={Pencil} label={t`Edit floor, spot and note`} href="/parking/edit" />}
       footer={
         <ButtonRow>
-          <Button variant="secondary" icon={MapPinPlus} label={t`Park here`} {...parkHere} />
-          <Button variant="secondary" icon={X} label={t`Clear`} onPress={() => clearParking().catch(toastError)} />
+          <Button compact variant="secondary" icon={MapPinPlus} label={t`Park here`} {...parkHere} />
+          <Button
+            compact
+            variant="secondary"
+            icon={X}
+            label={t`Clear`}
+            onPress={() => clearParking().catch(toastError)}
+          />
         </ButtonRow>
       }
     >
