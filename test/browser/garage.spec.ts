@@ -74,6 +74,15 @@ test('acceptance 4: completing a yearly reminder makes one that is due in 12 mon
   await expect(link(page, /Inspection.*Done/)).toBeVisible();
 });
 
+test('a one-off reminder that was marked done by mistake is reopened by Undo', async ({ server, open }) => {
+  const owner = await server.signUp();
+  const vehicleId = await addVehicle(owner, {}, { reminders: [{ title: 'Wipers', dueDate: today() }] });
+  const page = await open(owner, { path: `/vehicles/${vehicleId}?tab=reminders` });
+  await button(page, 'Mark done: Wipers').click();
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Mark done: Wipers')).toBeVisible();
+});
+
 test('correcting a wrong completion moves the one reminder that follows it', async ({ server, open }) => {
   const owner = await server.signUp();
   const reminders = [{ title: 'Oil', dueDate: addDays(today(), -40), repeatMonths: 12, repeatKm: 15_000 }];

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +10,6 @@ import { Text } from '../ui/Text';
 import { radius, space, themed, TOUCH_TARGET } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { isCurrent, MAIN_TABS, TOOLS, type Destination } from './destinations';
-
-// Otherwise every screen ever opened would stay mounted beneath the next.
-const closeOpenScreens = (): unknown => router.canDismiss() && router.dismissAll();
 
 export function Sidebar(): ReactNode {
   const { t } = useLingui();
@@ -26,7 +23,6 @@ export function Sidebar(): ReactNode {
       <Touchable
         key={destination.href}
         href={destination.href}
-        onPress={closeOpenScreens}
         aria-current={isHere ? 'page' : undefined}
         style={[styles.link, isHere && styles.current]}
       >

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { useFreshProfile } from '../features/account/useFreshProfile';
@@ -8,6 +7,7 @@ import { useHelperPosition } from '../features/help/useHelperPosition';
 import { useNotificationSetup } from '../features/notifications/device';
 import { onNotificationOpened } from '../platform/notifications';
 import { useSession } from '../platform/session';
+import { goTo } from '../ui/navigation';
 import { ScreenStack } from './ScreenStack';
 
 /** Signed out, the sign-in stands in for whichever screen was asked for, so a link still leads there afterwards. */
@@ -27,6 +27,6 @@ function Upkeep(): ReactNode {
   useNotificationSetup();
   useReminderAlerts();
   useHelperPosition();
-  useEffect(() => onNotificationOpened((route) => router.navigate(route)), []);
+  useEffect(() => onNotificationOpened(goTo), []);
   return null;
 }

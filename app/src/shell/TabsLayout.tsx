@@ -4,19 +4,23 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../ui/Icon';
+import { useTabsInView } from '../ui/navigation';
 import { Text } from '../ui/Text';
 import { radius, themed, useIsDesktop } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { MAIN_TABS } from './destinations';
+import { TabScene } from './TabScene';
 
 const routeNameOf = (href: string): string => href.slice(1) || 'index';
 
 export function TabsLayout(): ReactNode {
   const isDesktop = useIsDesktop();
+  useTabsInView();
   return (
     <Tabs
       // A browser's Back retraces the tabs. Android's leads to the first.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, sceneStyle: useStyles().scene }}
       tabBar={({ state }) => !isDesktop && <TabBar routeName={state.routes[state.index]?.name} />}
     >

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { goTo } from './navigation';
 import { pressKeysOf } from './pressKeys';
 
 /** What a control does: run something, or open a screen. */
@@ -26,7 +26,7 @@ export function Touchable({ onPress, href, style, disabled, ...props }: Props): 
         void onPress?.();
         if (!href) return;
         event.preventDefault();
-        router.navigate(href);
+        goTo(href);
       }}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,

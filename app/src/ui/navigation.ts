@@ -2,6 +2,24 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+const MAIN_TAB = /^\/(map|assistant|community|profile)?(\?|$)/;
+
+let focusedTabBars = 0;
+
+/** Lets `goTo` know when the main tabs are in view: between tabs, the router ignores a dismissal. */
+export function useTabsInView(): void {
+  useFocusEffect(
+    useCallback(() => {
+      focusedTabBars += 1;
+      return () => void (focusedTabBars -= 1);
+    }, []),
+  );
+}
+
+/** Opens a screen. The main tabs lie beneath all others, so they are uncovered and never opened a second time. */
+export const goTo = (href: string): void =>
+  MAIN_TAB.test(href) && focusedTabBars === 0 && router.canDismiss() ? router.dismissTo(href) : router.navigate(href);
+
 /** Goes back, or to `fallback` when a link opened the app on this screen. */
 export const goBack = (fallback: string): void => (router.canGoBack() ? router.back() : router.replace(fallback));
 
