@@ -2,7 +2,8 @@ import { Piscina } from 'piscina';
 import { errors } from '@garage/core/api/errors';
 
 const MOST_UNFINISHED = 50;
-const LARGEST_KEPT_HEAP_BYTES = 48 * 1024 * 1024;
+// Above what a dossier of 500 records leaves, so that usual work finds the thread warm.
+const LARGEST_KEPT_HEAP_BYTES = 60 * 1024 * 1024;
 
 // One thread bounds the memory that such work can take, and gives it back when idle.
 const newPool = (): Piscina => new Piscina({ minThreads: 0, maxThreads: 1, idleTimeout: 10_000 });
