@@ -1,6 +1,7 @@
 // A feature may use those before it, and never a later one.
 const FEATURES = [
   'account',
+  'people',
   'notifications',
   'garage',
   'sharing',

@@ -1,5 +1,5 @@
 import { getAppointments } from '@garage/core/booking/contracts';
-import { localMoment } from '@garage/core/providers/localTime';
+import { localMoment } from '@garage/core/measures/localTime';
 import { addVehicle } from '../../dev/records.ts';
 import { newCustomer, openWorkshop } from '../support/workshop.ts';
 import { button, field, fill, link, text, today } from './support/actions.ts';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
+import { localMoment, localTimeOf } from '../measures/localTime.ts';
 import { ALL_DAY, everyDay, openingAt } from '../providers/hours.ts';
-import { localMoment, localTimeOf } from '../providers/localTime.ts';
 import { readOsmHours } from '../providers/osmHours.ts';
 import { freeSlots } from './slots.ts';
 

@@ -1,7 +1,7 @@
 import type { Day } from '../measures/days.ts';
+import { localMoment } from '../measures/localTime.ts';
 import { DAY_MS, MINUTE_MS } from '../measures/time.ts';
 import { openStretches, type Span, type WeeklyHours } from '../providers/hours.ts';
-import { localMoment } from '../providers/localTime.ts';
 import { earliestBookable } from './rules.ts';
 
 /** A stretch of time in one bay. Bays count from 1. */

@@ -2,9 +2,9 @@ import { costLedger, spendingByCurrency } from '../garage/ledger.ts';
 import { odometerOf } from '../garage/odometer.ts';
 import type { Row, VehicleRecords } from '../garage/tables.ts';
 import { compareDays } from '../measures/days.ts';
+import { localDayOf } from '../measures/localTime.ts';
 import type { Money } from '../measures/money.ts';
 import { traceOdometer } from './odometerTrace.ts';
-import { attestedDay } from './provenance.ts';
 import type { Disclosure, Dossier, VehiclePast } from './schemas.ts';
 import { timelineOf } from './timeline.ts';
 
@@ -18,7 +18,7 @@ export function compileDossier(records: VehicleRecords, past: VehiclePast | unde
     vehicle,
     odometerKm: odometerOf(records),
     odometer: traceOdometer(records, past?.withdrawnReadings ?? []),
-    recordedSince: vehicle.receivedAt && attestedDay(vehicle.receivedAt),
+    recordedSince: vehicle.receivedAt && localDayOf(vehicle.receivedAt),
     counts: {
       services: serviceRecords.length,
       confirmed: entries.filter(({ source }) => source === 'workshop').length,

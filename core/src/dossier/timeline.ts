@@ -1,7 +1,8 @@
 import type { Provenance, VehicleRecords } from '../garage/tables.ts';
 import { compareDays } from '../measures/days.ts';
+import { localDayOf } from '../measures/localTime.ts';
 import type { Instant } from '../measures/time.ts';
-import { attestedDay, provenanceOf } from './provenance.ts';
+import { provenanceOf } from './provenance.ts';
 import type { Disclosure, DossierEntry } from './schemas.ts';
 
 type PricedRecord = Provenance & { id: string; costMinor: number | null; currency: string; notes: string };
@@ -30,7 +31,7 @@ export function timelineOf(
   }
 
   function addOwnership(kind: 'added' | 'transfer', at: Instant): void {
-    const date = attestedDay(at);
+    const date = localDayOf(at);
     events.push({ order: `${date} ${at}`, entry: { ...BARE, kind, date, source: 'server', receivedOn: null } });
   }
 

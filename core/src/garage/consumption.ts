@@ -1,4 +1,5 @@
 import { compareDays, type Day } from '../measures/days.ts';
+import { median } from '../measures/median.ts';
 import { kmBetween, type DistanceUnit } from '../measures/units.ts';
 import { FUELS, type Fuel } from './fuels.ts';
 import { outOfOrderReadings, readingsOf, type OdometerRecords } from './odometer.ts';
@@ -118,9 +119,4 @@ function markGaps(stretches: Stretch[]): void {
   stretches.forEach((stretch, index) => {
     stretch.isGap = per100Km(stretch) < threshold && averagePer100Km(stretches.slice(index, index + 2)) < threshold;
   });
-}
-
-function median(values: number[]): number {
-  const sorted = Float64Array.from(values).sort();
-  return ((sorted[(sorted.length - 1) >> 1] ?? 0) + (sorted[sorted.length >> 1] ?? 0)) / 2;
 }

@@ -1,5 +1,6 @@
 import { vehicleWith } from '../../../test/support/records.ts';
-import { costLedger, recordedDistanceKm, spendingByCurrency } from './ledger.ts';
+import { recordedDistanceKm } from './distance.ts';
+import { costLedger, spendingByCurrency } from './ledger.ts';
 
 const records = vehicleWith({
   fuelLogs: [

@@ -1,7 +1,5 @@
 import { compareDays, monthOf, type Day } from '../measures/days.ts';
 import type { Money } from '../measures/money.ts';
-import { fuelHistory, type FuelHistory } from './consumption.ts';
-import { outOfOrderReadings, readingsOf, type OdometerRecords } from './odometer.ts';
 import type { CostCategory } from './records.ts';
 import type { ChildTable, VehicleRecords } from './tables.ts';
 
@@ -64,18 +62,4 @@ export function spendingByCurrency(items: CostItem[]): Spending[] {
     totals.set(currency, spending);
   }
   return [...totals.values()].sort((a, b) => b.count - a.count);
-}
-
-/** The distance that the records cover, which is what their costs are spread over. */
-export function recordedDistanceKm(
-  records: OdometerRecords,
-  { entries, summaries }: FuelHistory = fuelHistory(records),
-): number {
-  const readings = readingsOf(records);
-  const flagged = outOfOrderReadings(readings);
-  // A reading typed on the vehicle can start the records, but adds no distance after them: nothing was logged for it.
-  const sound = readings.filter(({ id, source }, index) => (source === 'vehicle' ? index === 0 : !flagged.has(id)));
-  // With two fuels, a gap in one was driven on the other.
-  const gaps = summaries.length > 1 ? [] : entries.flatMap(({ stretch }) => (stretch?.isGap ? stretch.km : []));
-  return gaps.reduce((km, gap) => km - gap, (sound.at(-1)?.km ?? 0) - (sound[0]?.km ?? 0));
 }

@@ -92,6 +92,8 @@ function predictDay({ last, kmPerDay }: Pace, kmLeft: number, today: Day): Day |
   return predicted > today ? predicted : today;
 }
 
+export const successorIdOf = (reminderId: string): string => derivedId(reminderId, 'successor');
+
 export interface Completion {
   doneOn: Day;
   doneOdometerKm: number | null;
@@ -114,7 +116,7 @@ export function successorOf(
       : Math.min(toKm(fromKm(startKm, unit) + fromKm(repeatKm, unit), unit), MAX_ODOMETER_KM);
   if (nextDate === null && nextKm === null) return null;
   return {
-    id: derivedId(id, 'successor'),
+    id: successorIdOf(id),
     fields: { vehicleId, title, repeatMonths, repeatKm, dueDate: nextDate, dueOdometerKm: nextKm, ...OPEN_REMINDER },
   };
 }

@@ -1,5 +1,6 @@
 import type { Position } from '../measures/geo.ts';
 import { DAY_MS, HOUR_MS, instantAfter, MINUTE_MS, type Instant } from '../measures/time.ts';
+import { roundTo } from '../measures/units.ts';
 import type { HelpAllowance, HelpRequest, HelpStatus } from './contracts.ts';
 
 export const DEFAULT_RADIUS_KM = 10;
@@ -15,10 +16,7 @@ const SECOND_THOUGHTS_MS = HOUR_MS;
 export type HelpOutcome = Exclude<HelpStatus, 'open' | 'accepted'>;
 
 /** A position rounded to 0.01°, about a kilometre. Help stores and compares nothing finer. */
-export const areaAround = ({ lat, lng }: Position): Position => ({
-  lat: Math.round(lat * 100) / 100,
-  lng: Math.round(lng * 100) / 100,
-});
+export const areaAround = ({ lat, lng }: Position): Position => ({ lat: roundTo(lat, 2), lng: roundTo(lng, 2) });
 
 /** Only a request that has no helper expires. */
 export function statusAt(

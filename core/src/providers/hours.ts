@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { addDays, type Day } from '../measures/days.ts';
+import { localDayOf, localMoment, weekdayOf } from '../measures/localTime.ts';
 import { DAY_MS, type Instant } from '../measures/time.ts';
-import { localDayOf, localMoment, weekdayOf } from './localTime.ts';
 
 export const MAX_PERIODS_A_DAY = 3;
 

@@ -2,7 +2,7 @@ import { listChecks } from '@garage/core/assistant/contracts';
 import { listEvents } from '@garage/core/community/events/contracts';
 import { publishDossier } from '@garage/core/dossier/contracts';
 import { getProvider } from '@garage/core/providers/contracts';
-import { localDayOf } from '@garage/core/providers/localTime';
+import { localDayOf } from '@garage/core/measures/localTime';
 import { addCommunity, say } from '../../../dev/conversations.ts';
 import { DEMO_ACCOUNTS } from '../../../dev/samples/accounts.ts';
 import { loadSamples } from '../../../dev/samples/loadSamples.ts';

@@ -1,5 +1,6 @@
 import { fuelHistory } from '@garage/core/garage/consumption';
-import { costLedger, recordedDistanceKm, spendingByCurrency } from '@garage/core/garage/ledger';
+import { recordedDistanceKm } from '@garage/core/garage/distance';
+import { costLedger, spendingByCurrency } from '@garage/core/garage/ledger';
 import { odometerOf } from '@garage/core/garage/odometer';
 import { dueItems } from '@garage/core/garage/reminders';
 import type { VehicleRecords } from '@garage/core/garage/tables';

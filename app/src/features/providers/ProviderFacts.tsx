@@ -3,7 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { openingAt, type WeeklyHours } from '@garage/core/providers/hours';
 import type { ProviderSummary } from '@garage/core/providers/listing';
-import { localDayOf, localTimeOf } from '@garage/core/providers/localTime';
+import { localDayOf, localTimeOf } from '@garage/core/measures/localTime';
 import { format } from '../../ui/format';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';

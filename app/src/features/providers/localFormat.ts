@@ -1,7 +1,7 @@
 import { format as formatDate } from 'date-fns/format';
 import { addDays, noonOf, type Day } from '@garage/core/measures/days';
 import type { Instant } from '@garage/core/measures/time';
-import { localDayOf, localTimeOf } from '@garage/core/providers/localTime';
+import { localDayOf, localTimeOf } from '@garage/core/measures/localTime';
 
 const A_MONDAY = '2024-01-01';
 

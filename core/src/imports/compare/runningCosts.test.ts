@@ -1,6 +1,7 @@
 import { vehicleWith } from '../../../../test/support/records.ts';
 import { fuelHistory } from '../../garage/consumption.ts';
-import { costLedger, recordedDistanceKm } from '../../garage/ledger.ts';
+import { recordedDistanceKm } from '../../garage/distance.ts';
+import { costLedger } from '../../garage/ledger.ts';
 import { averagePrice, priceOverTime, runningCosts } from './runningCosts.ts';
 
 const records = vehicleWith({
@@ -20,6 +21,18 @@ test('over all time, the distance is that of the Costs tab, and the months are t
   const { km, months } = during('1900-01-01', '2030-01-01');
   expect(km).toBe(recordedDistanceKm(records));
   expect(months).toBeCloseTo(3, 1);
+});
+
+test('a gap in the records is left out of the distance, as on the Costs tab', () => {
+  const fuelLogs = [0, 500, 1000, 1500, 9000, 9500].map((odometerKm, index) => ({
+    odometerKm,
+    date: `2026-0${index + 1}-01`,
+  }));
+  const gappy = vehicleWith({ fuelLogs });
+  const kmSince = (from) => runningCosts(gappy, costLedger(gappy), fuelHistory(gappy), { from, to: '2026-12-31' }).km;
+
+  expect(kmSince('2026-01-01')).toBe(recordedDistanceKm(gappy));
+  expect(kmSince('2026-04-15')).toBeCloseTo(500);
 });
 
 test('a period takes its share of the distance between two readings, and ignores a mistyped one', () => {

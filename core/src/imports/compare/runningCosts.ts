@@ -1,7 +1,8 @@
 import type { FuelHistory, Stretch } from '../../garage/consumption.ts';
+import { soundReadings, unrecordedStretches } from '../../garage/distance.ts';
 import type { Fuel } from '../../garage/fuels.ts';
 import { spendingByCurrency, type CostItem, type Spending } from '../../garage/ledger.ts';
-import { outOfOrderReadings, readingsOf, type OdometerRecords, type Reading } from '../../garage/odometer.ts';
+import type { OdometerRecords, Reading } from '../../garage/odometer.ts';
 import type { FuelLog } from '../../garage/tables.ts';
 import { addDays, daysBetween, monthOf, type Day } from '../../measures/days.ts';
 
@@ -35,15 +36,15 @@ export function runningCosts(
   { from, to }: Period,
 ): RunningCosts {
   const isWithin = (day: Day): boolean => day >= from && day <= to;
-  const readings = readingsOf(records);
-  const flagged = outOfOrderReadings(readings);
-  // As on the Costs tab, a reading typed on the vehicle can start the records but not extend them.
-  const sound = readings.filter(({ id, source }, index) => (source === 'vehicle' ? index === 0 : !flagged.has(id)));
+  const sound = soundReadings(records);
+  const gaps = unrecordedStretches(history);
+  const recordedUntil = (day: Day): number =>
+    gaps.reduce((km, gap) => km - gap.km * shareDriven(day, gap), odometerAfter(day, sound));
   const ends = [ledger[0], ledger.at(-1), sound[0], sound.at(-1)].flatMap((item) => item?.date ?? []).sort();
   const [first = from, last = from] = [ends[0], ends.at(-1)];
 
   return {
-    km: odometerAfter(to, sound) - odometerAfter(addDays(from, -1), sound),
+    km: Math.max(0, recordedUntil(to) - recordedUntil(addDays(from, -1))),
     months: Math.max(1, (daysBetween(first > from ? first : from, last < to ? last : to) + 1) / DAYS_PER_MONTH),
     spending: spendingByCurrency(ledger.filter(({ date }) => isWithin(date))),
     fuels: history.summaries
@@ -62,6 +63,11 @@ function odometerAfter(day: Day, readings: Reading[]): number {
   const [before, after] = [readings[next - 1], readings[next]];
   if (!before || !after) return (after ?? readings.at(-1))?.km ?? 0;
   return before.km + ((after.km - before.km) * daysBetween(before.date, day)) / daysBetween(before.date, after.date);
+}
+
+function shareDriven(day: Day, { from, to }: Stretch): number {
+  if (day >= to) return 1;
+  return day <= from ? 0 : daysBetween(from, day) / daysBetween(from, to);
 }
 
 /** What a litre, or a unit of CNG or electricity, cost on average, in minor units. Free fuel says nothing of its price. */

@@ -1,7 +1,7 @@
 import { derivedId } from '@garage/core/api/ids';
 import type { Suggestion } from '@garage/core/assistant/contracts';
 import type { Database } from '../../platform/database.ts';
-import { anyOf } from '../garage/reads.ts';
+import { anyOf } from '../../platform/reading.ts';
 import type { StoredCheck } from './tables.ts';
 
 const recordIdOf = (checkId: string, place: number, round: number): string =>

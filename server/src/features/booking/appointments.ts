@@ -9,7 +9,8 @@ import {
 import { earliestCancellable, isOpen, OPEN_STATUSES } from '@garage/core/booking/rules';
 import type { Database } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { anyOf, vehiclesOf } from '../garage/reads.ts';
+import { anyOf } from '../../platform/reading.ts';
+import { vehiclesOf } from '../garage/reads.ts';
 import { selectSummaries } from '../providers/queries.ts';
 import type { Visit } from './tables.ts';
 import { asOf, assertCustomerIsNoMember, changeVisit, lockVisit } from './visits.ts';

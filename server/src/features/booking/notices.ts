@@ -1,7 +1,7 @@
 import type { I18n } from '@lingui/core';
 import type { AppointmentStatus } from '@garage/core/booking/rules';
+import { localDayOf, localTimeOf } from '@garage/core/measures/localTime';
 import { nameIn } from '@garage/core/providers/listing';
-import { localDayOf, localTimeOf } from '@garage/core/providers/localTime';
 import type { Transaction } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { notify } from '../notifications/notify.ts';

@@ -3,6 +3,7 @@ import { errors } from '@garage/core/api/errors';
 import { LISTED_CONVERSATIONS, MAX_UNREAD, type Conversation } from '@garage/core/chat/contracts';
 import type { Instant } from '@garage/core/measures/time';
 import type { Database } from '../../platform/database.ts';
+import { anyOf } from '../../platform/reading.ts';
 import { IS_UNREAD, IS_VISIBLE, MESSAGE } from './history.ts';
 import { headersOf, placeIn, type RoomKinds } from './rooms.ts';
 
@@ -30,7 +31,7 @@ export async function conversationsOf(db: Database, kinds: RoomKinds, userId: st
   const messages = await db
     .selectFrom('messages')
     .select(MESSAGE)
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(rooms.flatMap(({ newestId }) => newestId ?? [])))))
+    .where('id', '=', anyOf(rooms.flatMap(({ newestId }) => newestId ?? [])))
     .execute();
   const lastMessages = new Map(messages.map((message) => [message.roomId, message]));
   const headers = await headersOf(

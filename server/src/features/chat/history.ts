@@ -1,14 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Person } from '@garage/core/account/contracts';
 import { errors } from '@garage/core/api/errors';
 import { MESSAGES_PER_PAGE, type Message, type MessagePage } from '@garage/core/chat/contracts';
 import type { Database } from '../../platform/database.ts';
-import { notBlocked } from './blocks.ts';
+import { notBlocked } from '../people/blocks.ts';
+import { personIn } from '../people/persons.ts';
 import { placeIn } from './rooms.ts';
-
-const sender = sql<Person>`(
-  select json_build_object('id', id, 'username', username, 'avatarId', avatar_id)
-  from profiles where profiles.id = messages.sender_id)`;
 
 /** Selects a `Message` from `messages`. */
 export const MESSAGE = [
@@ -19,7 +15,7 @@ export const MESSAGE = [
   'messages.location',
   'messages.isRemoved',
   'messages.sentAt',
-  sender.as('sender'),
+  personIn('messages.senderId').as('sender'),
 ] as const;
 
 // Tests of the sender stand inside coalesce() to hide them from the planner. Where few people write, it would expect

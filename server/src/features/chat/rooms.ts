@@ -38,6 +38,9 @@ export async function openRoom(
     .execute();
 }
 
+export const roomExists = async (db: Database, roomId: string): Promise<boolean> =>
+  (await db.selectFrom('chatRooms').select('id').where('id', '=', roomId).executeTakeFirst()) !== undefined;
+
 /** Ends these users' place in a room. From the commit on they get nothing of it, live or from history. */
 export async function leaveRoom(trx: Transaction, roomId: string, userIds: string[]): Promise<void> {
   await trx.deleteFrom('roomMembers').where('roomId', '=', roomId).where('userId', 'in', userIds).execute();

@@ -23,6 +23,5 @@ declare module '../../platform/database.ts' {
       isRemoved: Generated<boolean>;
       sentAt: Instant;
     };
-    blocks: { blockerId: string; blockedId: string };
   }
 }

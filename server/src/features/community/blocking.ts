@@ -1,7 +1,7 @@
 import { directRoomIdOf } from '@garage/core/chat/rooms';
 import type { Platform } from '../../platform/platform.ts';
-import { areBlocked } from '../chat/blocks.ts';
-import { leaveRoom, openRoom } from '../chat/rooms.ts';
+import { leaveRoom, openRoom, roomExists } from '../chat/rooms.ts';
+import { areBlocked } from '../people/blocks.ts';
 import { between } from './contacts.ts';
 import { endFriendship } from './friends.ts';
 
@@ -24,7 +24,7 @@ export function block({ db }: Platform, blockerId: string, blockedId: string): P
   });
 }
 
-/** Their conversation comes back, unless the other has a block of their own. */
+/** A conversation that they had comes back, unless the other has a block of their own. */
 export function unblock(platform: Platform, blockerId: string, blockedId: string): Promise<void> {
   return between(platform.db, blockerId, blockedId, async (trx) => {
     const lifted = await trx
@@ -33,6 +33,8 @@ export function unblock(platform: Platform, blockerId: string, blockedId: string
       .returningAll()
       .executeTakeFirst();
     if (!lifted || (await areBlocked(trx, blockerId, blockedId))) return;
-    await openRoom(platform, trx, directRoomIdOf(blockerId, blockedId), [blockerId, blockedId], { withHistory: true });
+    const roomId = directRoomIdOf(blockerId, blockedId);
+    if (await roomExists(trx, roomId))
+      await openRoom(platform, trx, roomId, [blockerId, blockedId], { withHistory: true });
   });
 }

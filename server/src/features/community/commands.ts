@@ -1,9 +1,9 @@
-import { inspect } from 'node:util';
 import { InvalidArgumentError } from 'commander';
 import type { Commands } from '../../platform/commands.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { personNamed } from '../account/profiles.ts';
+import { quoted } from '../../platform/terminal.ts';
 import { reinstateAccount, suspendAccount } from '../account/suspension.ts';
+import { accountNamed } from '../people/persons.ts';
 import { listReports, settleReport, type Outcome, type Report } from './moderation.ts';
 
 export function addCommunityCommands({ program, run }: Commands): void {
@@ -36,7 +36,7 @@ export function addCommunityCommands({ program, run }: Commands): void {
 
   const changeAccount = (change: typeof suspendAccount, result: string) => (typed: string) =>
     run(async (platform) => {
-      const { id, username } = await personNamed(platform.db, typed.replace(/^@/, ''));
+      const { id, username } = await accountNamed(platform.db, typed);
       await change(platform, id);
       console.log(`@${username} ${result}`);
     });
@@ -54,9 +54,6 @@ function reportNumber(typed: string): number {
   if (!/^\d{1,9}$/.test(typed)) throw new InvalidArgumentError('Give the number that `reports list` shows.');
   return Number(typed);
 }
-
-// Users' text must neither drive the operator's terminal nor pass for a line of ours.
-const quoted = (text: string): string => inspect(text, { breakLength: Infinity });
 
 function describe({ files }: Platform, report: Report): string {
   const { number, kind, author, reporter, reason, createdAt, excerpt, note, avatarId, outcome } = report;

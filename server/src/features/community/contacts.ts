@@ -4,7 +4,7 @@ import { errors } from '@garage/core/api/errors';
 import { directRoomIdOf } from '@garage/core/chat/rooms';
 import { peopleErrors, type Contact } from '@garage/core/community/people';
 import type { Database, Transaction } from '../../platform/database.ts';
-import { areBlocked } from '../chat/blocks.ts';
+import { areBlocked } from '../people/blocks.ts';
 
 /** Everyone who is more than a stranger to the user. */
 export async function contactsOf(db: Database, userId: string): Promise<Contact[]> {

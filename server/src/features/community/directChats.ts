@@ -3,8 +3,8 @@ import { directRoomIdOf } from '@garage/core/chat/rooms';
 import { DAY_MS } from '@garage/core/measures/time';
 import { spend, type Cap } from '../../platform/caps.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { areBlocked } from '../chat/blocks.ts';
-import { openRoom } from '../chat/rooms.ts';
+import { openRoom, roomExists } from '../chat/rooms.ts';
+import { areBlocked } from '../people/blocks.ts';
 import { between } from './contacts.ts';
 
 const NEW_CHATS: Cap = { name: 'new-direct-chats', limit: 50, windowMs: DAY_MS };
@@ -14,8 +14,7 @@ export function openChatWith(platform: Platform, userId: string, otherId: string
   const roomId = directRoomIdOf(userId, otherId);
   return between(platform.db, userId, otherId, async (trx) => {
     if (await areBlocked(trx, userId, otherId)) throw errors.not_found();
-    const known = await trx.selectFrom('chatRooms').select('id').where('id', '=', roomId).executeTakeFirst();
-    if (!known) await spend({ db: trx, clock: platform.clock }, NEW_CHATS, userId);
+    if (!(await roomExists(trx, roomId))) await spend({ db: trx, clock: platform.clock }, NEW_CHATS, userId);
     await openRoom(platform, trx, roomId, [userId, otherId], { withHistory: true });
     return roomId;
   });

@@ -1,3 +1,4 @@
+import type { I18n } from '@lingui/core';
 import { accountErrors } from '@garage/core/account/contracts';
 import { errors } from '@garage/core/api/errors';
 import { peopleErrors, type Contact } from '@garage/core/community/people';
@@ -45,18 +46,10 @@ export async function endFriendship(db: Database, one: string, other: string): P
 async function ask(platform: Platform, trx: Transaction, requesterId: string, addresseeId: string): Promise<void> {
   await spend({ db: trx, clock: platform.clock }, FRIEND_REQUESTS, requesterId);
   await trx.insertInto('friendships').values({ requesterId, addresseeId, status: 'pending' }).execute();
-  const { username } = await profileOf(trx, requesterId);
-  await notify(platform, trx, {
-    to: [addresseeId],
-    topic: 'chats',
-    route: '/community?tab=friends',
-    actorId: requesterId,
-    collapseKey: `friend.${requesterId}`,
-    compose: (i18n) => ({
-      title: i18n._('Friend request'),
-      body: i18n._('{username} wants to be your friend.', { username }),
-    }),
-  });
+  await tell(platform, trx, requesterId, addresseeId, (i18n, username) => ({
+    title: i18n._('Friend request'),
+    body: i18n._('{username} wants to be your friend.', { username }),
+  }));
 }
 
 async function accept(platform: Platform, trx: Transaction, addresseeId: string, requesterId: string): Promise<void> {
@@ -74,16 +67,26 @@ async function accept(platform: Platform, trx: Transaction, addresseeId: string,
     .set({ status: 'accepted' })
     .where((eb) => eb.and(request))
     .execute();
-  const { username } = await profileOf(trx, addresseeId);
+  await tell(platform, trx, addresseeId, requesterId, (i18n, username) => ({
+    title: i18n._('New friend'),
+    body: i18n._('{username} accepted your friend request.', { username }),
+  }));
+}
+
+async function tell(
+  platform: Platform,
+  trx: Transaction,
+  actorId: string,
+  otherId: string,
+  wording: (i18n: I18n, username: string) => { title: string; body: string },
+): Promise<void> {
+  const { username } = await profileOf(trx, actorId);
   await notify(platform, trx, {
-    to: [requesterId],
+    to: [otherId],
     topic: 'chats',
     route: '/community?tab=friends',
-    actorId: addresseeId,
-    collapseKey: `friend.${addresseeId}`,
-    compose: (i18n) => ({
-      title: i18n._('New friend'),
-      body: i18n._('{username} accepted your friend request.', { username }),
-    }),
+    actorId,
+    collapseKey: `friend.${actorId}`,
+    compose: (i18n) => wording(i18n, username),
   });
 }

@@ -4,6 +4,7 @@ import { communityErrors, MAX_COMMUNITIES_JOINED, MAX_MEMBERS, type Role } from 
 import type { Database, Transaction } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { leaveRoom, openRoom } from '../chat/rooms.ts';
+import { lockPerson } from '../people/persons.ts';
 
 /** A user in a community. */
 export interface Place {
@@ -66,8 +67,7 @@ export async function enrol(
   { communityId, userId }: Place,
   role: Role,
 ): Promise<void> {
-  // One user's joins take turns, so that parallel ones cannot pass the limit.
-  await trx.selectFrom('profiles').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+  await lockPerson(trx, userId);
   const joined = await trx.selectFrom('memberships').select('communityId').where('userId', '=', userId).execute();
   if (joined.length >= MAX_COMMUNITIES_JOINED) throw communityErrors.too_many_communities();
 

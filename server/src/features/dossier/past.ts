@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { attestedDay, DAYS_TO_CORRECT_READING } from '@garage/core/dossier/provenance';
+import { DAYS_TO_CORRECT_READING } from '@garage/core/dossier/provenance';
 import type { VehiclePast } from '@garage/core/dossier/schemas';
 import { compareDays } from '@garage/core/measures/days';
+import { localDayOf } from '@garage/core/measures/localTime';
 import type { Database } from '../../platform/database.ts';
 
 /** The caller has checked who may see the vehicle. */
@@ -32,9 +33,9 @@ export async function pastOf(db: Database, vehicleId: string): Promise<VehiclePa
     removedEntries: removed.count,
     withdrawnReadings: withdrawn
       .map(({ date, km, stoodSince, retractedAt }) => ({
-        date: date ?? attestedDay(stoodSince),
+        date: date ?? localDayOf(stoodSince),
         km,
-        withdrawnOn: attestedDay(retractedAt),
+        withdrawnOn: localDayOf(retractedAt),
       }))
       .sort((a, b) => compareDays(a.date, b.date)),
   };

@@ -1,14 +1,15 @@
 import { dossierErrors } from '@garage/core/dossier/contracts';
-import { attestedDay } from '@garage/core/dossier/provenance';
 import type { Disclosure } from '@garage/core/dossier/schemas';
 import type { VehicleRecords } from '@garage/core/garage/tables';
 import type { Language } from '@garage/core/measures/languages';
+import { localDayOf } from '@garage/core/measures/localTime';
 import { MINUTE_MS } from '@garage/core/measures/time';
 import { spend, type Cap } from '../../platform/caps.ts';
 import type { Context } from '../../platform/context.ts';
+import { inSnapshot } from '../../platform/reading.ts';
 import { inWorker } from '../../platform/workers.ts';
 import { ownedVehicle } from '../garage/reads.ts';
-import { inSnapshot, viewableVehicle } from '../sharing/access.ts';
+import { viewableVehicle } from '../sharing/access.ts';
 import { evidenceOf } from './evidence.ts';
 import type drawDossier from './pdf/drawDossier.ts';
 import type drawSaleSheet from './pdf/drawSaleSheet.ts';
@@ -47,7 +48,7 @@ export async function printDossier(
     ...evidence,
     shown,
     language,
-    today: attestedDay(clock.now()),
+    today: localDayOf(clock.now()),
     photoPath: storedPhotoId && files.pathOf(storedPhotoId, 'thumbnail'),
   });
 }

@@ -6,6 +6,7 @@ import { PULL_PAGE_SIZE, type PullPage } from '@garage/core/garage/contracts';
 import { TABLES, type AnyRow, type Table } from '@garage/core/garage/tables';
 import type { Transaction } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { inSnapshot } from '../../platform/reading.ts';
 import { assertNotRestored, FIRST_HEAD } from './commits.ts';
 import { rowColumns, synced } from './tables.ts';
 
@@ -36,13 +37,10 @@ export async function pullPage(
 
   const after = place.safeParse(page?.split('_') ?? [cursor, LAST_ID, 'vehicles']);
   if (!after.success) throw errors.invalid();
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (snapshot) => {
-      await assertNotRestored(snapshot, ownerId, Math.max(cursor, seen));
-      return readPage(snapshot, ownerId, after.data);
-    });
+  return inSnapshot(db, async (snapshot) => {
+    await assertNotRestored(snapshot, ownerId, Math.max(cursor, seen));
+    return readPage(snapshot, ownerId, after.data);
+  });
 }
 
 async function readPage(snapshot: Transaction, ownerId: string, after: Place): Promise<PullPage> {

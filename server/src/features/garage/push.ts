@@ -2,8 +2,9 @@ import type { Change, PushReply, Refusal } from '@garage/core/garage/contracts';
 import { recordSchemas } from '@garage/core/garage/records';
 import { TABLES, type AnyRow, type Table } from '@garage/core/garage/tables';
 import type { Platform } from '../../platform/platform.ts';
+import { anyOf } from '../../platform/reading.ts';
 import { assertNotRestored, beginCommits, type Commit } from './commits.ts';
-import { anyOf, ownedRows } from './reads.ts';
+import { ownedRows } from './reads.ts';
 import { synced } from './tables.ts';
 import { deleteRows, insertRows, restampRow, updateRow } from './writes.ts';
 

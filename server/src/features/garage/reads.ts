@@ -1,4 +1,3 @@
-import { sql, type RawBuilder } from 'kysely';
 import { errors } from '@garage/core/api/errors';
 import {
   CHILD_TABLES,
@@ -9,10 +8,8 @@ import {
   type VehicleRecords,
 } from '@garage/core/garage/tables';
 import type { Database } from '../../platform/database.ts';
+import { anyOf } from '../../platform/reading.ts';
 import { rowColumns, synced } from './tables.ts';
-
-/** For `where(column, '=', anyOf(ids))`, which unlike `in` takes any number of ids, or none. */
-export const anyOf = (ids: string[]): RawBuilder<string> => sql`any(${ids}::uuid[])`;
 
 /** Those of the rows that exist and belong to the owner. */
 export async function ownedRows(db: Database, ownerId: string, table: Table, ids: string[]): Promise<AnyRow[]> {

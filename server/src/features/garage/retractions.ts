@@ -3,20 +3,14 @@ import { vehicleIdOf, type AnyRow, type Table } from '@garage/core/garage/tables
 import type { Day } from '@garage/core/measures/days';
 import type { Instant } from '@garage/core/measures/time';
 import type { Transaction } from '../../platform/database.ts';
+import { anyOf } from '../../platform/reading.ts';
 import type { Commit } from './commits.ts';
-import { anyOf } from './reads.ts';
 import type { Retraction } from './tables.ts';
-
-declare module './tables.ts' {
-  interface Retraction {
-    recordId: string;
-  }
-}
 
 const readingOf = (row: AnyRow): number | null => (row.odometerKm ?? row.typedOdometerKm ?? null) as number | null;
 
 /** Any change counts: a reading that was raised a little and then deleted would otherwise never have stood. */
-export const lowersReading = (before: AnyRow, after: AnyRow): boolean => readingOf(after) !== readingOf(before);
+export const changesReading = (before: AnyRow, after: AnyRow): boolean => readingOf(after) !== readingOf(before);
 
 /** Remembers what the rows said, so that a vehicle's history cannot be tidied without trace. */
 export async function noteRetractions(

@@ -10,7 +10,8 @@ type SyncedTables = { [T in Table]: Row<T> & { ownerId: string; counter: number 
 export interface Retraction {
   vehicleId: string;
   tableName: Table;
-  kind: 'deleted' | 'lowered';
+  recordId: string;
+  kind: 'deleted' | 'replaced';
   date: Day | null;
   odometerKm: number | null;
   stoodSince: Instant;

@@ -4,9 +4,10 @@ import { vehicleIdOf, type AnyRow, type Table } from '@garage/core/garage/tables
 import { DAY_MS, instantAfter } from '@garage/core/measures/time';
 import type { Database, Transaction } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { anyOf } from '../../platform/reading.ts';
 import { preparePhotoOrPdf } from '../../platform/uploads.ts';
 import { beginCommits } from './commits.ts';
-import { anyOf, ownedVehicle } from './reads.ts';
+import { ownedVehicle } from './reads.ts';
 
 /** Whether a user may read an owner's garage. */
 export type MayViewGarage = (db: Database, userId: string, ownerId: string) => Promise<boolean>;

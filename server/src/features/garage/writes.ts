@@ -9,9 +9,10 @@ import {
   type Origin,
   type Table,
 } from '@garage/core/garage/tables';
+import { anyOf } from '../../platform/reading.ts';
 import type { Commit } from './commits.ts';
-import { anyOf, ownedRows } from './reads.ts';
-import { lowersReading, noteRetractions } from './retractions.ts';
+import { ownedRows } from './reads.ts';
+import { changesReading, noteRetractions } from './retractions.ts';
 import { synced } from './tables.ts';
 import { moveFiles, releaseFiles } from './vehicleFiles.ts';
 
@@ -64,7 +65,7 @@ export async function updateRow(commit: Commit, table: Table, before: AnyRow, af
     })
     .where('id', '=', before.id)
     .execute();
-  if (lowersReading(before, after)) await noteRetractions(commit, table, 'lowered', [before]);
+  if (changesReading(before, after)) await noteRetractions(commit, table, 'replaced', [before]);
   await releaseFiles(commit.trx, table, [before]);
 }
 

@@ -4,7 +4,7 @@ import type { Position } from '@garage/core/measures/geo';
 import type { Instant } from '@garage/core/measures/time';
 import type { Database } from '../../platform/database.ts';
 import { isWithin, metresFrom, nearestTo } from '../../platform/nearby.ts';
-import { notBlocked } from '../chat/blocks.ts';
+import { notBlocked } from '../people/blocks.ts';
 import { oldestPositionAt } from './settings.ts';
 import type { StoredRequest } from './tables.ts';
 

@@ -5,6 +5,7 @@ import { HELP_LIMITS, type HelpAllowance, type HelpRequest } from '@garage/core/
 import { allowanceAfter, POINTS_FOR_HELP, REQUESTS_A_DAY, statusAt } from '@garage/core/help/rules';
 import type { Database, Tables } from '../../platform/database.ts';
 import { nearestTo } from '../../platform/nearby.ts';
+import { personIn } from '../people/persons.ts';
 import { canMeet, withinBothRadii } from './matching.ts';
 import type { Driver } from './settings.ts';
 import type { StoredRequest } from './tables.ts';
@@ -20,10 +21,8 @@ const stoodDown = (userId: string): RawBuilder<boolean | null> =>
   sql`(select stood_down from help_recipients where request_id = help_requests.id and user_id = ${userId})`;
 
 /** The requester's helper, or the helper's requester. Null for anyone else. */
-export const partnerOf = (userId: string): RawBuilder<Person | null> => sql`(
-  select json_build_object('id', id, 'username', username, 'avatarId', avatar_id) from profiles
-  where id = case ${userId}::uuid when requester_id then helper_id when helper_id then requester_id end
-)`;
+export const partnerOf = (userId: string): RawBuilder<Person | null> =>
+  personIn(sql`case ${userId}::uuid when requester_id then helper_id when helper_id then requester_id end`);
 
 const takesPart = (userId: string): RawBuilder<boolean> => sql`(requester_id = ${userId} or helper_id = ${userId})`;
 
@@ -56,14 +55,17 @@ function present(row: Row, { userId, now }: Driver): HelpRequest {
   };
 }
 
-/** Throws `not_found` unless the driver takes part in the request, was told of it, or is in reach during its hour. */
+/** Throws `not_found` unless the driver takes or took part in it, was told of it, or is in reach during its hour. */
 export async function requestFor(db: Database, driver: Driver, requestId: string): Promise<HelpRequest> {
   const { userId, radiusKm, area, now } = driver;
   const isInReach = area ? sql`${withinBothRadii(radiusKm, area)} and expires_at > ${now}` : sql`false`;
   const isNeighbour = sql<boolean>`(${stoodDown(userId)} is not null or ${isInReach})`;
+  const tookPart = sql<boolean>`${stoodDown(userId)} is true`;
   const row = await requestsSeenBy(db, driver)
     .where('id', '=', requestId)
-    .where((eb) => eb.or([takesPart(userId), eb.and([isNeighbour, canMeet(userId, 'helpRequests.requesterId')])]))
+    .where((eb) =>
+      eb.or([takesPart(userId), tookPart, eb.and([isNeighbour, canMeet(userId, 'helpRequests.requesterId')])]),
+    )
     .executeTakeFirstOrThrow(() => errors.not_found());
   return present(row, driver);
 }

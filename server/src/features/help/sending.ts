@@ -3,6 +3,7 @@ import { errors } from '@garage/core/api/errors';
 import { helpErrors, type HelpRequest, type requestHelp } from '@garage/core/help/contracts';
 import { areaAround } from '@garage/core/help/rules';
 import type { Platform } from '../../platform/platform.ts';
+import { lockPerson } from '../people/persons.ts';
 import { broadcast, hourFrom } from './broadcast.ts';
 import { news, tell } from './notices.ts';
 import { allowanceOf, requestFor } from './reads.ts';
@@ -15,8 +16,7 @@ export function sendRequest(
   { id, type, note, ...spot }: ParsedInput<typeof requestHelp>['body'],
 ): Promise<HelpRequest> {
   return platform.db.transaction().execute(async (trx) => {
-    // One user's requests take turns, so that parallel ones cannot pass the limit.
-    await trx.selectFrom('profiles').select('id').where('id', '=', requesterId).forNoKeyUpdate().execute();
+    await lockPerson(trx, requesterId);
     const driver = await driverOf(platform, trx, requesterId);
     const { radiusKm, now } = driver;
     const { left, nextAt } = await allowanceOf(trx, driver);

@@ -3,11 +3,12 @@ import { gridOver, markersOf, type Tally } from '@garage/core/map/clustering';
 import { NEARBY_SPOTS, type Cluster, type Spot } from '@garage/core/map/contracts';
 import type { Bounds } from '@garage/core/map/mercator';
 import { distanceBetween, type Position } from '@garage/core/measures/geo';
+import { roundTo } from '@garage/core/measures/units';
 import { PROVIDER_KINDS, type ProviderKind } from '@garage/core/providers/listing';
 import { nearestTo } from '../../platform/nearby.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { notBlocked } from '../chat/blocks.ts';
-import { anyOf } from '../garage/reads.ts';
+import { anyOf } from '../../platform/reading.ts';
+import { notBlocked } from '../people/blocks.ts';
 import { livePins } from '../pins/pins.ts';
 import { nearestProviders, selectSummaries } from '../providers/queries.ts';
 import { tallyProviders, tallyRows } from './tallies.ts';
@@ -48,8 +49,8 @@ export async function spotsInArea(
 
 const toTheMetre = ({ lat, lng, ...cluster }: Cluster): Cluster => ({
   ...cluster,
-  lat: Number(lat.toFixed(5)),
-  lng: Number(lng.toFixed(5)),
+  lat: roundTo(lat, 5),
+  lng: roundTo(lng, 5),
 });
 
 export async function spotsNear({ db, clock }: Platform, filter: Filter, from: Position): Promise<Spot[]> {

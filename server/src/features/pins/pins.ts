@@ -1,5 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Person } from '@garage/core/account/contracts';
+import type { SelectQueryBuilder } from 'kysely';
 import { errors } from '@garage/core/api/errors';
 import { DAY_MS } from '@garage/core/measures/time';
 import { pinErrors, PINS_A_DAY, type NewPin, type Pin } from '@garage/core/pins/contracts';
@@ -7,6 +6,7 @@ import { lifetimeOf, scheduleFault } from '@garage/core/pins/lifetime';
 import { spend, type Cap } from '../../platform/caps.ts';
 import type { Database, Tables, Transaction } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { personIn } from '../people/persons.ts';
 
 export interface PinHooks {
   /** Runs in the removing transaction, while the pin and whatever hangs on it still exist. */
@@ -15,16 +15,12 @@ export interface PinHooks {
 
 const NEW_PINS: Cap = { name: 'new-pins', limit: PINS_A_DAY, windowMs: DAY_MS };
 
-const AUTHOR = sql<Person>`(
-  select json_build_object('id', id, 'username', username, 'avatarId', avatar_id) from profiles where id = pins.author_id
-)`;
-
 /** The pins that have not expired, to be narrowed further. */
 export const livePins = (db: Database, now: Date): SelectQueryBuilder<Tables, 'pins', Pin> =>
   db
     .selectFrom('pins')
     .select(['pins.id', 'pins.kind', 'pins.title', 'pins.note', 'pins.lat', 'pins.lng'])
-    .select(['pins.startsAt', 'pins.expiresAt', 'pins.createdAt', AUTHOR.as('author')])
+    .select(['pins.startsAt', 'pins.expiresAt', 'pins.createdAt', personIn('pins.authorId').as('author')])
     .where('pins.expiresAt', '>', now.toISOString());
 
 export const livePin = (db: Database, now: Date, pinId: string): Promise<Pin> =>

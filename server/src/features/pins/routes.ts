@@ -3,6 +3,7 @@ import { DAY_MS, instantAfter } from '@garage/core/measures/time';
 import { createPin, deletePin, getPin } from '@garage/core/pins/contracts';
 import type { Api } from '../../platform/api.ts';
 import type { Context } from '../../platform/context.ts';
+import { areBlocked } from '../people/blocks.ts';
 import { addPin, livePin, removePin, type PinHooks } from './pins.ts';
 
 // Long enough for an operator to work a report about one.
@@ -12,7 +13,11 @@ export function registerPins(api: Api, context: Context, hooks: PinHooks): void 
   const { db, clock, jobs } = context;
 
   api.handle(createPin, ({ userId, body }) => addPin(context, userId, body));
-  api.handle(getPin, ({ params }) => livePin(db, clock.now(), params.pinId));
+  api.handle(getPin, async ({ userId, params }) => {
+    const pin = await livePin(db, clock.now(), params.pinId);
+    if (await areBlocked(db, userId, pin.author.id)) throw errors.not_found();
+    return pin;
+  });
   api.handle(deletePin, async ({ userId, params }) => {
     if (!(await removePin(context, params.pinId, { ...hooks, authorId: userId }))) throw errors.not_found();
   });

@@ -2,7 +2,8 @@ import { InvalidArgumentError } from 'commander';
 import { id } from '@garage/core/api/fields';
 import type { Commands } from '../../platform/commands.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { personNamed } from '../account/profiles.ts';
+import { quoted } from '../../platform/terminal.ts';
+import { accountNamed } from '../people/persons.ts';
 import { approveClaim, rejectClaim, subjectOf } from './claims.ts';
 import { addImportCommands } from './importing/commands.ts';
 import { removeListing } from './listings.ts';
@@ -14,9 +15,6 @@ function anId(typed: string): string {
   if (!id.safeParse(typed).success) throw new InvalidArgumentError('That is not an id.');
   return typed;
 }
-
-/** Users wrote it, so no control character of theirs may reach the operator's terminal. */
-const quoted = (text: string): string => JSON.stringify(text).replace(/\p{C}/gu, '');
 
 async function printWaitingClaims({ db }: Platform): Promise<void> {
   const claims = await db
@@ -82,7 +80,7 @@ export function addProviderCommands(commands: Commands): void {
     .argument('<username>')
     .action((providerId: string, username: string) =>
       run(async ({ db }) => {
-        const member = await personNamed(db, username);
+        const member = await accountNamed(db, username);
         if (!(await removeMember(db, member.id, providerId))) throw new Error(`${username} does not run that listing.`);
         console.log('Revoked.');
       }),

@@ -1,10 +1,10 @@
 import type { Person } from '@garage/core/account/contracts';
 import { errors } from '@garage/core/api/errors';
 import type { Vehicle } from '@garage/core/garage/tables';
-import type { Database, Transaction } from '../../platform/database.ts';
+import type { Transaction } from '../../platform/database.ts';
 import { ownedVehicle } from '../garage/reads.ts';
 import type { MayViewGarage } from '../garage/vehicleFiles.ts';
-import { personIn } from './people.ts';
+import { personIn } from '../people/persons.ts';
 
 export const mayViewGarage: MayViewGarage = async (db, userId, ownerId) => {
   if (userId === ownerId) return true;
@@ -17,10 +17,6 @@ export const mayViewGarage: MayViewGarage = async (db, userId, ownerId) => {
     .executeTakeFirst();
   return share !== undefined;
 };
-
-/** Reads as of one moment, so that a check of access holds for all that is read after it. */
-export const inSnapshot = <T>(db: Database, read: (snapshot: Transaction) => Promise<T>): Promise<T> =>
-  db.transaction().setIsolationLevel('repeatable read').execute(read);
 
 /** Throws `not_found` unless the user is the vehicle's present owner, or one of that owner's viewers. */
 export async function viewableVehicle(

@@ -1,8 +1,9 @@
 import * as contracts from '@garage/core/sharing/contracts';
 import type { Api } from '../../platform/api.ts';
 import type { Context } from '../../platform/context.ts';
+import { inSnapshot } from '../../platform/reading.ts';
 import { recordsOf } from '../garage/reads.ts';
-import { inSnapshot, viewableVehicle } from './access.ts';
+import { viewableVehicle } from './access.ts';
 import { garagesSharedWith } from './sharedGarages.ts';
 import { endShare, shareGarage, sharesOf } from './shares.ts';
 

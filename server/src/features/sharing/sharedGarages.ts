@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { SharedGarage } from '@garage/core/sharing/contracts';
 import type { Database } from '../../platform/database.ts';
-import { anyOf } from '../garage/reads.ts';
-import { personIn } from './people.ts';
+import { anyOf } from '../../platform/reading.ts';
+import { personIn } from '../people/persons.ts';
 
 // What `odometerOf` gives, without taking thousands of records out of the database for one figure.
 const highestReading = sql<number | null>`greatest(

@@ -4,9 +4,10 @@ import { sharingErrors, type Share } from '@garage/core/sharing/contracts';
 import { spend, type Cap } from '../../platform/caps.ts';
 import type { Database, Transaction } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { personNamed, profileOf } from '../account/profiles.ts';
+import { profileOf } from '../account/profiles.ts';
 import { notify } from '../notifications/notify.ts';
-import { personIn } from './people.ts';
+import { personFoundBy } from '../people/blocks.ts';
+import { personIn } from '../people/persons.ts';
 
 // Each share sends a push that cannot be switched off.
 const SHARES: Cap = { name: 'shares', limit: 30, windowMs: DAY_MS };
@@ -26,7 +27,7 @@ export async function shareGarage(
   { id, username }: { id: string; username: string },
 ): Promise<void> {
   const { db, clock } = platform;
-  const { id: viewerId } = await personNamed(db, username);
+  const { id: viewerId } = await personFoundBy(db, ownerId, username);
   if (viewerId === ownerId) throw sharingErrors.share_with_self();
 
   await db.transaction().execute(async (trx) => {

@@ -4,10 +4,10 @@ import { DAY_MS, instantAfter } from '@garage/core/measures/time';
 import { DAYS_TO_ANSWER, transferErrors, type Transfer } from '@garage/core/transfer/contracts';
 import { spend, type Cap } from '../../platform/caps.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { personNamed } from '../account/profiles.ts';
 import { beginCommits } from '../garage/commits.ts';
 import { ownedVehicle } from '../garage/reads.ts';
-import { personIn } from '../sharing/people.ts';
+import { personFoundBy } from '../people/blocks.ts';
+import { personIn } from '../people/persons.ts';
 import { expireOffer, statusAt } from './expiry.ts';
 import { announceTransfer } from './notices.ts';
 
@@ -24,7 +24,7 @@ export async function offerTransfer(
   await db.transaction().execute(async (trx) => {
     // Without the garage's lock, an offer could be made for a vehicle that is just leaving.
     await beginCommits(trx, [senderId], clock.now());
-    const { id: recipientId } = await personNamed(trx, username);
+    const { id: recipientId } = await personFoundBy(trx, senderId, username);
     const known = await trx.selectFrom('transfers').selectAll().where('id', '=', id).executeTakeFirst();
     if (known?.senderId === senderId && known.recipientId === recipientId && known.vehicleId === vehicleId) return;
     if (known) throw errors.not_found();

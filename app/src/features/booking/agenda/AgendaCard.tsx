@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { confirmVisit, getAgenda, type AgendaEntry } from '@garage/core/booking/contracts';
 import { isOpen } from '@garage/core/booking/rules';
-import { localDayOf, localTimeOf } from '@garage/core/providers/localTime';
+import { localDayOf, localTimeOf } from '@garage/core/measures/localTime';
 import { useApiMutation } from '../../../platform/queries';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';

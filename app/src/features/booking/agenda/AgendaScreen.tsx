@@ -6,7 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import type { AgendaEntry } from '@garage/core/booking/contracts';
 import { addDays, type Day } from '@garage/core/measures/days';
-import { localDayOf } from '@garage/core/providers/localTime';
+import { localDayOf } from '@garage/core/measures/localTime';
 import { IconButton } from '../../../ui/Button';
 import { Card, Columns, Row, Section } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Instant } from '@garage/core/measures/time';
-import { localTimeOf } from '@garage/core/providers/localTime';
+import { localTimeOf } from '@garage/core/measures/localTime';
 import { Text } from '../../../ui/Text';
 import { radius, space, themed, TOUCH_TARGET } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';

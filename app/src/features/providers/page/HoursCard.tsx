@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ProviderSummary } from '@garage/core/providers/listing';
-import { localDayOf, weekdayOf } from '@garage/core/providers/localTime';
+import { localDayOf, weekdayOf } from '@garage/core/measures/localTime';
 import { Card, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { weekdayName } from '../localFormat';

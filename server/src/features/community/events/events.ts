@@ -6,7 +6,7 @@ import type { Position } from '@garage/core/measures/geo';
 import { violates, type Tables } from '../../../platform/database.ts';
 import { isWithin } from '../../../platform/nearby.ts';
 import type { Platform } from '../../../platform/platform.ts';
-import { notBlocked } from '../../chat/blocks.ts';
+import { notBlocked } from '../../people/blocks.ts';
 import { livePins } from '../../pins/pins.ts';
 
 const gatheringsFor = ({ db, clock }: Platform, userId: string): SelectQueryBuilder<Tables, 'pins', Gathering> =>

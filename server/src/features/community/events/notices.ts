@@ -2,8 +2,8 @@ import { sql, type NotNull } from 'kysely';
 import { HOUR_MS, instantAfter, MINUTE_MS } from '@garage/core/measures/time';
 import type { Transaction } from '../../../platform/database.ts';
 import type { Platform } from '../../../platform/platform.ts';
-import { notBlocked } from '../../chat/blocks.ts';
 import { notify } from '../../notifications/notify.ts';
+import { notBlocked } from '../../people/blocks.ts';
 import { livePins } from '../../pins/pins.ts';
 
 const NOTICE_MS = HOUR_MS;

@@ -1,11 +1,11 @@
 import { sql, type NotNull } from 'kysely';
+import { localDayOf } from '@garage/core/measures/localTime';
 import type { Instant } from '@garage/core/measures/time';
-import { localDayOf } from '@garage/core/providers/localTime';
 import type { Transaction } from '../../../platform/database.ts';
 import type { Platform } from '../../../platform/platform.ts';
 import type { WindUp } from '../../account/deletion.ts';
-import { notBlocked } from '../../chat/blocks.ts';
 import { notify } from '../../notifications/notify.ts';
+import { notBlocked } from '../../people/blocks.ts';
 import { removePin } from '../../pins/pins.ts';
 
 interface HostedEvent {

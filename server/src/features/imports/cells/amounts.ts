@@ -50,5 +50,3 @@ export function decimalMarkOf(cells: string[]): string | undefined {
 }
 
 export const numbersIn = (cells: string[]): number[] => cells.flatMap((cell) => readAmount(cell)?.asDecimal ?? []);
-
-export const median = (values: number[]): number => Float64Array.from(values).sort()[values.length >> 1] ?? 0;

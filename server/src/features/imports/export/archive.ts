@@ -5,7 +5,7 @@ import { TABLES, vehicleName, type Vehicle } from '@garage/core/garage/tables';
 import { CSV_NAMES, type Separator } from '@garage/core/imports/export/contracts';
 import type { Database, Transaction } from '../../../platform/database.ts';
 import type { FileStore } from '../../../platform/files.ts';
-import { anyOf } from '../../garage/reads.ts';
+import { anyOf } from '../../../platform/reading.ts';
 import { csvOf } from './csv.ts';
 
 interface Enclosure {

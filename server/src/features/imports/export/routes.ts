@@ -5,8 +5,8 @@ import { CSV_NAMES, exportArchive, exportTable } from '@garage/core/imports/expo
 import type { Api } from '../../../platform/api.ts';
 import type { Database } from '../../../platform/database.ts';
 import type { Platform } from '../../../platform/platform.ts';
+import { inSnapshot } from '../../../platform/reading.ts';
 import { ownedVehicle, vehiclesOf } from '../../garage/reads.ts';
-import { inSnapshot } from '../../sharing/access.ts';
 import { archiveOf } from './archive.ts';
 import { csvOf } from './csv.ts';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { inChunksOf } from '@garage/core/api/chunks';
-import { derivedId } from '@garage/core/api/ids';
+import { successorIdOf } from '@garage/core/garage/reminders';
 import type { AnyRow } from '@garage/core/garage/tables';
 import type { DraftRecord } from '../reading/drafts.ts';
 import type { ImportBatch } from '../tables.ts';
@@ -73,16 +73,15 @@ export function writesOf(targets: Target[]): Writes {
 
 /** A completed reminder finds its successor by a derived id, so the new ids must be derived alike. */
 function reminderIds(reminders: DraftRecord[]): Map<DraftRecord, string> {
-  const successorId = (id: string): string => derivedId(id, 'successor');
   const byExportedId = new Map(reminders.map((reminder) => [reminder.exportedId, reminder]));
   const successorOf = ({ exportedId = '' }: DraftRecord): DraftRecord | undefined =>
-    byExportedId.get(successorId(exportedId));
+    byExportedId.get(successorIdOf(exportedId));
   const successors = new Set(reminders.map(successorOf));
 
   const ids = new Map<DraftRecord, string>();
   for (const first of reminders.filter((reminder) => !successors.has(reminder))) {
     let id: string = randomUUID();
-    for (let next: DraftRecord | undefined = first; next; next = successorOf(next), id = successorId(id))
+    for (let next: DraftRecord | undefined = first; next; next = successorOf(next), id = successorIdOf(id))
       ids.set(next, id);
   }
   return ids;

@@ -1,7 +1,7 @@
 import { outOfOrderReadings, readingsOf } from '@garage/core/garage/odometer';
 import type { FuelLog } from '@garage/core/garage/tables';
 import { addDays, type Day } from '@garage/core/measures/days';
-import { median } from '../cells/amounts.ts';
+import { median } from '@garage/core/measures/median';
 import type { Reading } from '../reading/reading.ts';
 import type { History } from './summary.ts';
 import type { Target } from './targets.ts';

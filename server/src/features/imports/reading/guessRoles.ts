@@ -1,5 +1,6 @@
 import type { ColumnRole } from '@garage/core/imports/options';
-import { median, numbersIn } from '../cells/amounts.ts';
+import { median } from '@garage/core/measures/median';
+import { numbersIn } from '../cells/amounts.ts';
 import { looksLikeDate } from '../cells/dates.ts';
 import { meaningOfHeader, type HeaderMeaning } from '../cells/headers.ts';
 import { unitsIn } from '../cells/units.ts';

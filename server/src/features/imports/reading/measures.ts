@@ -1,6 +1,7 @@
 import { isLiquid, type Fuel } from '@garage/core/garage/fuels';
+import { median } from '@garage/core/measures/median';
 import { toKm, toLitres, type VolumeUnit } from '@garage/core/measures/units';
-import { median, numbersIn, type Amount } from '../cells/amounts.ts';
+import { numbersIn, type Amount } from '../cells/amounts.ts';
 import { unitsIn, type Measure } from '../cells/units.ts';
 import { fuelNamed } from '../cells/words.ts';
 import type { Entry } from './entry.ts';

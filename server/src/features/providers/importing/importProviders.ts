@@ -5,7 +5,7 @@ import { inChunksOf } from '@garage/core/api/chunks';
 import type { ProviderSource } from '@garage/core/providers/listing';
 import { brandKeyOf } from '@garage/core/providers/searchText';
 import type { Database, Transaction } from '../../../platform/database.ts';
-import { anyOf } from '../../garage/reads.ts';
+import { anyOf } from '../../../platform/reading.ts';
 import { derivedColumns } from '../listings.ts';
 import type { ProviderEntry } from './entry.ts';
 import { readProviderFile } from './providerFile.ts';

@@ -1,9 +1,9 @@
 import type { Day } from '@garage/core/measures/days';
+import { localMoment } from '@garage/core/measures/localTime';
 import { DEFAULT_CURRENCY, toMinor } from '@garage/core/measures/money';
 import type { Instant } from '@garage/core/measures/time';
 import { readNumber } from '@garage/core/measures/typedNumber';
 import { FUEL_GRADES, type FuelGrade } from '@garage/core/providers/fuelPrices';
-import { localMoment } from '@garage/core/providers/localTime';
 import { brandKeyOf } from '@garage/core/providers/searchText';
 import { dateOrderOf, readDay } from '../../imports/cells/dates.ts';
 
