@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { everyRow } from '../support/everyRow.ts';
 import { serverForTests } from '../support/jestServer.ts';
 import { sceneWithEverything } from '../support/scene.ts';
 import { fieldsIn, send, withField } from './support/requests.ts';
@@ -53,18 +54,17 @@ async function answerWith(route, fields) {
   return { status, text: text.replace(UUID, 'id').replace(/"counter":\d+/, '"counter":0') };
 }
 
-/** The rows of all tables that hold an id of the scene's, but for those that the job behind chat's pushes changes. */
+/** Every row that holds an id of the scene's, without what the job behind chat's pushes changes in its own time. */
 async function rowsNaming({ ids, user, friend, neighbour, pest }) {
-  const { pool } = server.context;
-  const pattern = [...Object.values(ids), user.id, friend.id, neighbour.id, pest.id].join('|');
-  const { rows: tables } = await pool.query("select tablename from pg_tables where schemaname = 'public'");
-  const selects = tables.map(({ tablename }) => `select to_jsonb(t) as row from ${tablename} t where t::text ~ $1`);
-  const { rows } = await pool.query(
-    `select row - 'pushed_seq' - 'push_queued_at' as row from (${selects.join(' union all ')}) as found
-     where coalesce(row->>'route', '') not like '/chat/%'`,
-    [pattern],
+  const anyId = new RegExp([...Object.values(ids), user.id, friend.id, neighbour.id, pest.id].join('|'));
+  const rows = Object.entries(await everyRow(server)).flatMap(([table, all]) =>
+    table.startsWith('public.') ? all : [],
   );
-  return new Set(rows.map(({ row }) => JSON.stringify(row)));
+  return new Set(
+    rows
+      .filter((row) => anyId.test(row) && !row.includes('"/chat/'))
+      .map((row) => row.replace(/"(pushed_seq|push_queued_at)":[^,]*/, '')),
+  );
 }
 
 test("another user's id is answered exactly as an unknown one", async () => {

@@ -18,6 +18,7 @@ import { claimListing } from '@garage/core/providers/contracts';
 import { addCommunity, addDirectChat, say } from '../../dev/conversations.ts';
 import { addVehicle, newRecord, pushAll } from '../../dev/records.ts';
 import { approveClaim } from '../../server/src/features/providers/claims.ts';
+import { addDocument } from './documents.ts';
 import { photo } from './files.ts';
 import { offer, sell, share } from './handovers.ts';
 import { about, askForHelp, lonelySpot } from './help.ts';
@@ -25,6 +26,8 @@ import { importOf, USUAL_ANSWERS } from './imports.ts';
 import type { TestServer } from './server.ts';
 import { openWorkshop } from './workshop.ts';
 
+/** Stands in whatever the user writes that should go with their account. */
+export const OWN_WORDS = 'words-of-the-user';
 export const FUEL_LOG = 'Date,Odometer,Litres,Total\n2026-02-03,14200,38.5,120\n2026-02-17,14750,35.75,110\n';
 export const WORK_DONE = { title: 'Oil change', odometerKm: 20_000, costMinor: 9000, currency: 'GEL', notes: 'Done' };
 
@@ -35,9 +38,10 @@ export async function sceneWithEverything(server: TestServer) {
   const cast = { server, user, friend, neighbour, pest, inTwoDays, spot: lonelySpot(), picture: await photo(60, 40) };
 
   const ids: Record<string, string> = {};
-  for (const fill of [garage, handovers, visits, talk, help, assistant, account]) {
+  for (const fill of [account, garage, handovers, visits, talk, help, assistant]) {
     Object.assign(ids, await fill(cast, ids));
   }
+  ids.notificationId = (await user.call(getInbox)).at(-1).id;
   return { ...cast, ids };
 }
 
@@ -52,7 +56,7 @@ async function create({ call }, contract, body, params = {}) {
 
 async function garage({ user, picture }) {
   const [fileId, batchId] = [randomUUID(), randomUUID()];
-  const vehicleId = await addVehicle(user, { photoId: fileId, plate: 'ZZ-777-ZZ' });
+  const vehicleId = await addVehicle(user, { photoId: fileId, plate: OWN_WORDS });
   await user.call(uploadFile, { params: { vehicleId, fileId } }, { upload: picture });
   const recordIds = perChildTable(() => randomUUID());
   const changes = CHILD_TABLES.map((table) => newRecord(table, { vehicleId, fileId }, recordIds[table]));
@@ -65,13 +69,17 @@ async function garage({ user, picture }) {
 }
 
 async function handovers({ user, friend }, { vehicleId }) {
-  const offerOf = async (seller, buyer) => (await offer(seller, buyer, await addVehicle(seller))).params.transferId;
-  const soldVehicleId = await addVehicle(user, {}, { serviceRecords: [{}] });
+  const offerOf = async (seller, buyer) =>
+    (await offer(seller, buyer, await addVehicle(seller, seller === user ? { model: OWN_WORDS } : {}))).params
+      .transferId;
+  const soldVehicleId = await addVehicle(user, {}, { fuelLogs: [{}] });
+  const { fileId: soldFileId } = await addDocument(user, soldVehicleId);
   await sell(user, friend, soldVehicleId);
   await share(friend, user);
   const { url } = await user.call(publishDossier, { params: { vehicleId }, body: {} });
   return {
     soldVehicleId,
+    soldFileId,
     shareId: (await share(user, friend)).params.shareId,
     transferId: await offerOf(friend, user),
     secondTransferId: await offerOf(friend, user),
@@ -83,9 +91,15 @@ async function handovers({ user, friend }, { vehicleId }) {
 /** The user is a customer of one workshop, and a member of another where the friend books. */
 async function visits({ server, user, friend, inTwoDays }, { vehicleId, soldVehicleId }) {
   const [visited, own] = [await openWorkshop(server, { bays: 50 }), await openWorkshop(server, { bays: 50 })];
-  const claim = ({ providerId }) => create(user, claimListing, { evidence: 'I work there.' }, { providerId });
+  const claim = ({ providerId }) => create(user, claimListing, { evidence: OWN_WORDS }, { providerId });
   const book = (customer, { providerId, serviceId }, car) =>
-    create(customer, bookVisit, { providerId, serviceId, vehicleId: car, slotStart: inTwoDays, note: 'It rattles.' });
+    create(customer, bookVisit, {
+      providerId,
+      serviceId,
+      vehicleId: car,
+      slotStart: inTwoDays,
+      note: customer === user ? OWN_WORDS : 'It rattles.',
+    });
   await approveClaim(server.context, await claim(own));
 
   const params = { appointmentId: await book(user, visited, vehicleId) };
@@ -97,6 +111,7 @@ async function visits({ server, user, friend, inTwoDays }, { vehicleId, soldVehi
     serviceId: own.serviceId,
     visitedProviderId: visited.providerId,
     visitedServiceId: visited.serviceId,
+    mechanicId: visited.member.id,
     claimId: await claim(visited),
     appointmentId: await book(friend, own, soldVehicleId),
     secondAppointmentId: await book(friend, own, soldVehicleId),
@@ -106,10 +121,16 @@ async function visits({ server, user, friend, inTwoDays }, { vehicleId, soldVehi
 }
 
 async function talk({ user, friend, neighbour, pest, spot, inTwoDays }) {
-  const { communityId, roomId } = await addCommunity(user, [friend, pest]);
+  const { communityId, roomId } = await addCommunity(user, [friend, neighbour, pest]);
   const spam = await say(pest, roomId, 'Cheap tyres');
-  const reportId = await create(user, sendReport, { kind: 'message', subjectId: spam.id, reason: 'spam' });
-  await create(pest, sendReport, { kind: 'profile', subjectId: user.id, reason: 'other' });
+  const reportId = await create(user, sendReport, {
+    kind: 'message',
+    subjectId: spam.id,
+    reason: 'spam',
+    note: OWN_WORDS,
+  });
+  const rivals = await addCommunity(pest, [user]);
+  await pest.call(removeMember, { params: { communityId: rivals.communityId, memberId: user.id } });
   await user.call(removeMember, { params: { communityId, memberId: pest.id } });
   await user.call(blockPerson, { params: { personId: pest.id } });
 
@@ -118,22 +139,27 @@ async function talk({ user, friend, neighbour, pest, spot, inTwoDays }) {
   await say(user, await addDirectChat(user, friend), spot);
 
   const times = { startsAt: inTwoDays, endsAt: instantAfter(inTwoDays, HOUR_MS) };
-  const pinId = await create(user, createPin, { kind: 'meetup', title: 'Sunday drive', ...spot, ...times });
+  const pinId = await create(user, createPin, { kind: 'meetup', title: OWN_WORDS, ...spot, ...times });
   for (const { call } of [user, friend]) await call(setRsvp, { params: { pinId }, body: { isGoing: true } });
 
-  const [message, reply] = [await say(user, roomId, 'Who is coming?'), await say(friend, roomId, 'I am.')];
+  const [message, reply] = [await say(user, roomId, OWN_WORDS), await say(friend, roomId, 'Pardon?')];
+  await create(friend, sendReport, { kind: 'message', subjectId: message.id, reason: 'other' });
   return { communityId, roomId, pinId, reportId, messageId: message.id, replyId: reply.id };
 }
 
 async function help({ user, friend, neighbour, spot }) {
-  for (const { call } of [user, friend]) await call(optInToHelp, { body: spot });
+  for (const { call } of [user, friend, neighbour]) await call(optInToHelp, { body: spot });
   const helped = about(await askForHelp(friend, spot));
   await user.call(acceptHelpRequest, helped);
   await user.call(resolveHelpRequest, helped);
 
-  const sent = await askForHelp(user, spot, { note: 'The lights were left on.' });
+  const promised = await askForHelp(friend, spot);
+  await user.call(acceptHelpRequest, about(promised));
+  await say(user, `help.${promised.id}`, OWN_WORDS);
+
+  const sent = await askForHelp(user, spot, { note: OWN_WORDS });
   await friend.call(acceptHelpRequest, about(sent));
-  return { requestId: (await askForHelp(neighbour, spot)).id, sentRequestId: sent.id };
+  return { requestId: (await askForHelp(neighbour, spot)).id, sentRequestId: sent.id, promisedRequestId: promised.id };
 }
 
 async function assistant({ user, picture }, { vehicleId }) {
@@ -141,15 +167,15 @@ async function assistant({ user, picture }, { vehicleId }) {
   await user.call(uploadDamagePhoto, { params: { photoId } }, { upload: picture });
   return {
     photoId,
-    checkId: await create(user, runCheck, { vehicleId, mode: 'damage', photoIds: [photoId] }),
+    checkId: await create(user, runCheck, { vehicleId, mode: 'damage', description: OWN_WORDS, photoIds: [photoId] }),
     checkoutId: await create(user, startCheckout, { plan: 'plus' }),
   };
 }
 
 async function account({ user, friend, picture }) {
   for (const { call, email } of [user, friend]) await call(requestCode, { body: { email } });
-  await user.call(registerPushToken, { body: { token: `ExponentPushToken[${user.username}]` } });
+  await user.call(registerPushToken, { body: { token: `ExponentPushToken[${OWN_WORDS}-${user.id}]` } });
   await user.call(updateNotificationSettings, { body: { topic: 'events', enabled: false } });
   const { avatarId } = await user.call(uploadAvatar, {}, { upload: picture });
-  return { avatarId, notificationId: (await user.call(getInbox)).at(-1).id };
+  return { avatarId };
 }

@@ -11,7 +11,6 @@ export const PULL_PAGE_SIZE = 2000;
 const table = z.enum(TABLES);
 const counter = z.coerce.number<number>().int().min(0);
 const recordRef = z.object({ table, id });
-export type RecordRef = z.infer<typeof recordRef>;
 
 // Fields are checked record by record, so that one bad record never blocks its batch.
 const change = recordRef.extend({
@@ -30,7 +29,7 @@ export type Refusal = z.infer<typeof refusal>;
 const pushReply = z.object({ counter: z.number(), refusals: z.array(refusal) });
 export type PushReply = z.infer<typeof pushReply>;
 
-export type RowsByTable = Partial<Record<Table, AnyRow[]>>;
+type RowsByTable = Partial<Record<Table, AnyRow[]>>;
 const rowsByTable = z.object(
   Object.fromEntries(TABLES.map((name) => [name, z.array(rowSchema(name)).optional()])),
 ) as z.ZodType<RowsByTable>;

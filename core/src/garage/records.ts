@@ -6,12 +6,12 @@ import { CONSUMPTION_UNITS, DISTANCE_UNITS, VOLUME_UNITS } from '../measures/uni
 import { FUEL_TYPES, FUELS } from './fuels.ts';
 
 export const COST_CATEGORIES = ['fuel', 'service', 'parts', 'insurance', 'tax', 'other'] as const;
-export const DOCUMENT_TYPES = ['registration', 'insurance', 'inspection', 'licence', 'receipt', 'other'] as const;
+const DOCUMENT_TYPES = ['registration', 'insurance', 'inspection', 'licence', 'receipt', 'other'] as const;
 export const CONDITIONS = ['excellent', 'good', 'fair', 'poor'] as const;
 export type CostCategory = (typeof COST_CATEGORIES)[number];
 
 export const MAX_ODOMETER_KM = 9_999_999;
-export const MAX_QUANTITY = 5_000;
+const MAX_QUANTITY = 5_000;
 
 const odometerKm = z.int().min(0).max(MAX_ODOMETER_KM);
 const title = requiredText(TEXT_LIMITS.title);

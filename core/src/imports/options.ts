@@ -65,7 +65,6 @@ const vehicleChoice = vehicleDetails.partial().extend({
 export type VehicleChoice = z.infer<typeof vehicleChoice>;
 
 const columnChoice = z.object({ table: z.int().min(0), column: z.int().min(0), role: z.enum(COLUMN_ROLES).nullable() });
-export type ColumnChoice = z.infer<typeof columnChoice>;
 
 export const importOptions = z.strictObject({
   ...answers.partial().shape,

@@ -7,7 +7,7 @@ export interface Money {
 }
 
 export const DEFAULT_CURRENCY = 'GEL';
-export const MAX_MINOR = 1_000_000_000_000;
+const MAX_MINOR = 1_000_000_000_000;
 
 export const currency = z.string().regex(/^[A-Z]{3}$/);
 export const minorUnits = z.int().min(0).max(MAX_MINOR);

@@ -24,7 +24,6 @@ const inboxEntry = z.object({
   createdAt: instant,
   read: z.boolean(),
 });
-export type InboxEntry = z.infer<typeof inboxEntry>;
 
 export const INBOX_SIZE = 200;
 

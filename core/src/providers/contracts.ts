@@ -73,7 +73,7 @@ export const getMyBusiness = endpoint({
 });
 
 /** `evidence` tells the operator how to check that the business is the sender's. */
-export const claimFields = z.object({ id, evidence: requiredText(1000) });
+const claimFields = z.object({ id, evidence: requiredText(1000) });
 export type ClaimFields = z.infer<typeof claimFields>;
 
 export const claimListing = endpoint({

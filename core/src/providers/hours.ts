@@ -27,7 +27,7 @@ export interface Span {
 }
 
 /** The periods that open on a day. */
-export const spansOn = (hours: WeeklyHours, day: Day): Span[] =>
+const spansOn = (hours: WeeklyHours, day: Day): Span[] =>
   (hours[weekdayOf(day)] ?? []).map(({ opens, closes }) => ({
     start: localMoment(day, opens),
     end: localMoment(day, closes) + (closes > opens ? 0 : DAY_MS),

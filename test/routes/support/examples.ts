@@ -11,7 +11,7 @@ import { LISTING, OIL_CHANGE, TBILISI } from '../../support/workshop.ts';
  * query needs no entry, and a path parameter that is left out takes the scene's id of that name. `fresh` stands where
  * the device makes an id, and is given an id of that kind which is taken.
  */
-export function examplesFor(scene: Scene, fresh = (_taken: string): string => randomUUID()) {
+export function examplesFor(scene: Scene, fresh: (taken: string) => string = () => randomUUID()) {
   const { server, user, friend, neighbour, pest, ids, spot, inTwoDays, picture } = scene;
   const { vehicleId, fileId } = ids;
   const { email, username } = user;

@@ -26,7 +26,7 @@ test('an operator reads the reports of a message and removes it, which settles t
   const numbers = Array.from(output.matchAll(/^Report (\d+)/gm), ([, number]) => number);
   expect(numbers).toHaveLength(2);
   expect(output).toContain(`message of @${spammer.username}, for spam, from @${readers[0].username}`);
-  expect(output).toContain(String.raw`'Buy now\x1B[2J\nReport 99'`);
+  expect(output).toContain(String.raw`"Buy now\u001b[2J\nReport 99"`);
 
   expect(await admin(server, 'reports', 'remove', numbers[0])).toEqual({
     failed: false,

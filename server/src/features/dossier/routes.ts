@@ -7,6 +7,7 @@ import type { Api } from '../../platform/api.ts';
 import { spend, type Cap } from '../../platform/caps.ts';
 import type { Context } from '../../platform/context.ts';
 import { inSnapshot } from '../../platform/reading.ts';
+import { clientOf } from '../../platform/requestLimits.ts';
 import { ownedVehicle } from '../garage/reads.ts';
 import { viewableVehicle } from '../sharing/access.ts';
 import { evidenceOf, storedPhotoOf } from './evidence.ts';
@@ -48,7 +49,7 @@ export function registerDossier(api: Api, context: Context): void {
   api.handle(contracts.unpublishDossier, ({ userId, params }) => unpublishDossier(context, userId, params.vehicleId));
 
   api.handle(contracts.getPublicDossier, async ({ params, request }) => {
-    await spend(context, PUBLIC_READS, request.ip);
+    await spend(context, PUBLIC_READS, clientOf(request));
     return inSnapshot(db, async (snapshot) => {
       const { vehicle, shown } = await publishedVehicle(snapshot, params.token);
       const { records, past, storedPhotoId } = await evidenceOf(snapshot, vehicle);
