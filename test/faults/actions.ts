@@ -62,8 +62,10 @@ export const ACTIONS = {
   },
 
   // Nobody marks a message as read, so each leads to a push.
-  chat({ client, roomId, saved }) {
+  chat(driver) {
+    const { client, roomId, saved } = driver;
     const id = randomUUID();
+    driver.lastTried = id;
     return async () => {
       await say(client(), roomId, id, id);
       saved.messages.push(id);

@@ -23,8 +23,8 @@ export async function findLost(pairs: Driver[][]) {
 /** The acknowledged messages that have not reached both drivers, and each driver's last one if it was not pushed. */
 export const findUndelivered = ({ pushed }: Deployment, pairs: Driver[][]) =>
   pairs.flatMap((pair) =>
-    pair.flatMap(({ saved: { messages } }) => [
+    pair.flatMap(({ saved: { messages }, lastTried }) => [
       ...messages.filter((id) => !pair.every(({ received }) => received.has(id))).map((id) => `message ${id}`),
-      ...messages.slice(-1).flatMap((id) => (pushed.has(id) ? [] : `push ${id}`)),
+      ...messages.slice(-1).flatMap((id) => (pushed.has(id) || pushed.has(lastTried) ? [] : `push ${id}`)),
     ]),
   );

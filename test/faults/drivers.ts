@@ -13,6 +13,8 @@ export interface Driver {
   vehicleId: string;
   roomId: string;
   cursor: number;
+  /** The newest message that was tried. It may be stored though no answer came, and then takes the earlier one's push. */
+  lastTried: string;
   /** What the server has acknowledged. */
   saved: { records: string[]; files: string[]; messages: string[]; sessions: string[] };
   /** The records that came back by pulls, and the messages that reached the chat. */
@@ -38,6 +40,7 @@ export async function addPair(deployment: Deployment, number: number): Promise<D
     ...driver,
     roomId,
     cursor: 0,
+    lastTried: '',
     saved: { records: [], files: [], messages: [], sessions: [] },
     received: new Set(),
   }));
