@@ -1,6 +1,8 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useEffectEvent, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Option } from './Chip';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { space, themed, TOUCH_TARGET } from './theme';
 import { Touchable } from './Touchable';
@@ -22,6 +24,14 @@ export function TabStrip<Value extends string>({ tabs, value, onChange, flush }:
   // Widths and not offsets, because a browser reports no layout for a tab that is only pushed along by another.
   const [widths] = useState(() => new Map<Value, number>());
 
+  const extent = useRef({ all: 0, shown: Infinity, passed: 0 });
+  const [hasMore, setHasMore] = useState(false);
+
+  function measure(change: Partial<typeof extent.current>): void {
+    const { all, shown, passed } = Object.assign(extent.current, change);
+    if (shown > 0) setHasMore(all - passed - shown > space.md);
+  }
+
   function reveal(animated: boolean): void {
     const earlier = tabs.slice(
       0,
@@ -37,7 +47,16 @@ export function TabStrip<Value extends string>({ tabs, value, onChange, flush }:
 
   return (
     <View style={[styles.strip, !flush && styles.inset]}>
-      <ScrollView ref={scroller} horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onLayout={({ nativeEvent }) => measure({ shown: nativeEvent.layout.width })}
+        onContentSizeChange={(all) => measure({ all })}
+        onScroll={({ nativeEvent }) => measure({ passed: nativeEvent.contentOffset.x })}
+      >
         <View role="tablist" style={styles.tabs}>
           {tabs.map((tab) => (
             <Touchable
@@ -58,6 +77,15 @@ export function TabStrip<Value extends string>({ tabs, value, onChange, flush }:
           ))}
         </View>
       </ScrollView>
+      {hasMore && (
+        <View
+          style={styles.more}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => scroller.current?.scrollToEnd()}
+        >
+          <Icon icon={ChevronRight} size={18} />
+        </View>
+      )}
     </View>
   );
 }
@@ -66,6 +94,14 @@ const useStyles = themed((colors) => ({
   inset: { marginHorizontal: space.lg },
   strip: { borderBottomWidth: 1, borderColor: colors.line },
   tabs: { flexDirection: 'row' },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
   tab: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

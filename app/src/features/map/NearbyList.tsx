@@ -34,7 +34,7 @@ export function NearbyList({ exploring, onAdd }: { exploring: Exploring; onAdd: 
           renderItem={(spot) => (
             <SpotRow
               spot={spot}
-              from={origin}
+              from={location.fix}
               onPress={viewport && !contains(viewport.bounds, spot) ? reveal : select}
             />
           )}
