@@ -29,7 +29,7 @@ export async function importSampleProviders(context: Context): Promise<void> {
 }
 
 /** Open day and night with starts every 15 minutes, so that every booking rule can be tried at any hour. */
-export async function runSampleWorkshop(context: Context, member: User): Promise<ProviderPage> {
+async function runSampleWorkshop(context: Context, member: User): Promise<ProviderPage> {
   const params = { providerId: importedId('sample/workshop-24') };
   const claim = { id: randomUUID(), evidence: 'A sample claim.' };
   await member.call(claimListing, { params, body: claim });

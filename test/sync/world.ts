@@ -13,7 +13,7 @@ import { insertRows } from '../../server/src/features/garage/writes.ts';
 import { backUp } from './backups.ts';
 import { startDevice } from './device.ts';
 
-export const WRITTEN_FIELDS = { vehicles: ['model', 'plate'], costs: ['title', 'notes'], parts: ['name', 'notes'] };
+const WRITTEN_FIELDS = { vehicles: ['model', 'plate'], costs: ['title', 'notes'], parts: ['name', 'notes'] };
 
 /** Has PostgreSQL itself note each value that reaches a row, as a witness that owes nothing to the sync code. */
 async function witnessArrivals(db) {

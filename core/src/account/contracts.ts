@@ -4,8 +4,8 @@ import { defineErrors } from '../api/errors.ts';
 import { id } from '../api/fields.ts';
 import { language } from '../measures/languages.ts';
 
-export const email = z.string().trim().toLowerCase().max(254).regex(z.regexes.email, 'bad_email');
-export const signInCode = z
+const email = z.string().trim().toLowerCase().max(254).regex(z.regexes.email, 'bad_email');
+const signInCode = z
   .string()
   .trim()
   .regex(/^\d{6}$/, 'bad_code');
