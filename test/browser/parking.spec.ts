@@ -4,7 +4,8 @@ import { addVehicle } from '../../dev/records.ts';
 import { button, fill, goOffline, link, save, stat, synced, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
-const CAR = { lat: 41.693817, lng: 44.801529 };
+// Away from the middle of Tbilisi, around which the app fetches its first towing list.
+const CAR = { lat: 41.723817, lng: 44.751529 };
 const TO_THE_SOUTH_WEST = { latitude: CAR.lat - 0.001, longitude: CAR.lng - 0.001, accuracy: 10 };
 
 const way = (page) => stat(page, 'Way to your car');
@@ -88,7 +89,7 @@ test('no request through save, sync, Navigate and signing out holds a trace of t
   // Without the street style, there are no tiles to ask for.
   expect(traffic).not.toContain(getMapStyle.path);
   // A colon before the digits makes them the seconds of an instant.
-  expect(traffic).not.toMatch(/Mezzanine|Zulu|Pomegranate|(?<![:\d])(41\.69|44\.80)/);
+  expect(traffic).not.toMatch(/Mezzanine|Zulu|Pomegranate|(?<![:\d])(41\.72|44\.75)/);
   expect(requests.map((request) => request.url()).filter((url) => !url.includes(server.url))).toEqual([]);
 });
 
