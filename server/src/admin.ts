@@ -9,7 +9,6 @@ import { addPlanCommands } from './features/plans/commands.ts';
 import { addProviderCommands } from './features/providers/commands.ts';
 import type { Commands } from './platform/commands.ts';
 import { closePlatform, openPlatform } from './platform/platform.ts';
-import { keepHeapSmall } from './platform/smallHeap.ts';
 import { LOCAL_DATABASE_URL, LOCAL_FILES_DIR } from './settings.ts';
 import { WIND_UPS } from './windUps.ts';
 
@@ -47,7 +46,6 @@ addAccountCommands(commands, WIND_UPS);
 addPlanCommands(commands);
 addAssistantCommands(commands);
 
-keepHeapSmall();
 await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

@@ -3,13 +3,11 @@ import { openAiAnalyzer } from './adapters/openAiAnalyzer.ts';
 import { smtpMailer } from './adapters/smtpMailer.ts';
 import { systemClock } from './adapters/systemClock.ts';
 import { stopOnSignals } from './platform/shutdown.ts';
-import { keepHeapSmall } from './platform/smallHeap.ts';
 import { readModelSettings, readSettings, WEBSITE_DIR } from './settings.ts';
 
 async function main(): Promise<void> {
   const env = readSettings(process.env);
   const model = readModelSettings(process.env);
-  keepHeapSmall();
   const { createServer } = await import('./createServer.ts');
   const { http } = await createServer(
     {

@@ -27,9 +27,6 @@ export async function startDeployment({ isDatabaseRelayed = true } = {}) {
       EXPO_PUSH_URL: push.url,
       EXPO_ACCESS_TOKEN: 'test',
       TRUSTED_PROXIES: '127.0.0.1',
-      // As docs/reliability.md asks of operators.
-      MALLOC_ARENA_MAX: '2',
-      MALLOC_MMAP_THRESHOLD_: '131072',
     });
   const processes = await Promise.all([startProcess(), startProcess()]);
   started.defer(async () => void (await Promise.all(processes.map((server) => server.stop()))));

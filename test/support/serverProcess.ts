@@ -4,16 +4,16 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { TestServer } from './server.ts';
 
-const ENTRY = join(import.meta.dirname, '../../server/src/main.ts');
-const NODE_OPTIONS_FILE = join(import.meta.dirname, '../../server/node.env');
+const START = join(import.meta.dirname, '../../server/start');
 
 const KEPT_LOG_LETTERS = 1_000_000;
 
 /** Runs the production entry as another process on a test server's database, files and sessions. */
 export async function startServerProcess({ context: { settings } }: TestServer, env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, [`--env-file=${NODE_OPTIONS_FILE}`, ENTRY], {
+  const child = spawn('sh', [START], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
+      PATH: process.env.PATH,
       DATABASE_URL: settings.databaseUrl,
       FILES_DIR: settings.filesDir,
       SESSION_SECRET: settings.secret,
