@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { EmergencyCallButton } from '../sos/EmergencyCallButton';
+import { EmergencyCallButton } from './EmergencyCallButton';
 
 /** The two ways out that need no internet. */
 export function EmergencyButtons(): ReactNode {

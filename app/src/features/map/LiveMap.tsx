@@ -8,25 +8,25 @@ import { hasCode } from '@garage/core/api/errors';
 import type { Position } from '@garage/core/measures/geo';
 import { ZOOMS } from '../../platform/map/areas';
 import { MapView } from '../../platform/map/MapView';
+import type { MapMarker } from '../../platform/map/types';
 import { IconButton } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/states';
 import { radius, space, themed } from '../../ui/theme';
 import { toast } from '../../ui/toast';
-import { useCarMarker } from '../parking/useCarMarker';
 import type { Exploring } from './useExploring';
 import { useMarkers } from './useMarkers';
 
 interface Props {
   exploring: Exploring;
+  car: MapMarker | null;
   onLongPress: (position: Position) => void;
 }
 
-export function LiveMap({ exploring, onLongPress }: Props): ReactNode {
+export function LiveMap({ exploring, car, onLongPress }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const { location, camera, viewport, select, goTo, onMove } = exploring;
   const { markers, error } = useMarkers(exploring);
-  const car = useCarMarker();
 
   const zoomBy = (steps: number) => () => viewport && goTo(viewport.center, viewport.zoom + steps);
 

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { Position } from '@garage/core/measures/geo';
 import { useCanDrawMap } from '../../platform/map/availability';
+import type { MapMarker } from '../../platform/map/types';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { radius, space, themed, useIsDesktop } from '../../ui/theme';
@@ -22,7 +23,8 @@ import { useExploring } from './useExploring';
 // Under the list the map keeps its place, but is out of reach of keyboards and screen readers.
 const COVERED = { 'aria-hidden': true, inert: true };
 
-export function MapScreen(): ReactNode {
+/** `car` marks where the user has parked. */
+export function MapScreen({ car }: { car: MapMarker | null }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const canDrawMap = useCanDrawMap();
@@ -50,7 +52,7 @@ export function MapScreen(): ReactNode {
   ) : (
     <NearbyList exploring={exploring} onAdd={add} />
   );
-  const map = canDrawMap && <LiveMap exploring={exploring} onLongPress={setAddingAt} />;
+  const map = canDrawMap && <LiveMap exploring={exploring} car={car} onLongPress={setAddingAt} />;
   const isListOnTop = prefersList || text !== '' || !canDrawMap;
 
   return (

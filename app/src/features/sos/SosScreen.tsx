@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { space, useIsDesktop } from '../../ui/theme';
-import { EmergencyCallButton } from './EmergencyCallButton';
+import { EmergencyCallButton } from '../help/EmergencyCallButton';
 import { PositionCard } from './PositionCard';
 import { RescuerList } from './RescuerList';
 import { SosMap } from './SosMap';
