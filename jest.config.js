@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 const require = createRequire(import.meta.url);
@@ -48,4 +49,10 @@ const node = {
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'esnext', experimental: { keepImportAttributes: true } } }] },
 };
 
-export default { projects: [node, phone('ios'), phone('android')], testTimeout: 120_000, workerIdleMemoryLimit: '1GB' };
+export default {
+  projects: [node, phone('ios'), phone('android')],
+  // By default, two cores would get one worker.
+  maxWorkers: Math.min(4, availableParallelism()),
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
+};

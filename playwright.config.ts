@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE } from './test/support/chromium.ts';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   globalSetup: './test/support/website.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
