@@ -54,6 +54,7 @@ const config: ExpoConfig = {
     // The website is split by hand: see src/shell/start.web.tsx.
     ['expo-router', { asyncRoutes: false }],
     'expo-sqlite',
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'ka', 'ru'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: ACCENT }],

@@ -85,13 +85,16 @@ jest.mock('expo-location', () => {
   };
 });
 
-jest.mock('react-native-image-picker', () => {
+jest.mock('expo-image-picker', () => {
   async function launch() {
-    if (mockPhone.photo === 'denied') return { errorCode: 'permission' };
     mockPhone.files.set('file:///camera/photo.jpg', mockPhone.photo);
     return { assets: [{ uri: 'file:///camera/photo.jpg', fileName: 'photo.jpg' }] };
   }
-  return { launchCamera: launch, launchImageLibrary: launch };
+  return {
+    requestCameraPermissionsAsync: async () => ({ granted: mockPhone.photo !== 'denied' }),
+    launchCameraAsync: launch,
+    launchImageLibraryAsync: launch,
+  };
 });
 
 jest.mock('expo-image-manipulator', () => {

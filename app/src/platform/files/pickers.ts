@@ -1,23 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { moveToScratch } from './scratch';
 import { PermissionDenied, type FileKind, type PhotoSource, type PickedFile } from './types';
 
 const LARGEST = { maxWidth: 2560, maxHeight: 2560 };
 
-/** Empty when the user cancels. Throws `PermissionDenied` when the picker reports a refusal. */
+/** Empty when the user cancels. Throws `PermissionDenied` for a refused camera; the system's photo picker needs no permission. */
 export async function pickPhotos(source: PhotoSource, limit = 1): Promise<PickedFile[]> {
-  const { assets = [], errorCode } = await (source === 'camera'
-    ? launchCamera({ mediaType: 'photo', ...LARGEST, presentationStyle: 'fullScreen' })
-    : launchImageLibrary({ mediaType: 'photo', ...LARGEST, selectionLimit: limit }));
-  if (errorCode === 'permission') throw new PermissionDenied();
-  if (errorCode) throw new Error(`The photo picker failed: ${errorCode}`);
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) throw new PermissionDenied();
+  const { assets } = await (source === 'camera'
+    ? launchCameraAsync({ mediaTypes: 'images' })
+    : launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: limit > 1, selectionLimit: limit }));
 
   // One at a time, since each is decoded whole. The picker's own names are random.
   const photos: PickedFile[] = [];
-  for (const { uri } of assets.slice(0, limit)) {
-    if (uri) photos.push(await picked('photo', 'photo.jpg', await convertToJpeg(uri)));
+  for (const { uri } of assets?.slice(0, limit) ?? []) {
+    photos.push(await picked('photo', 'photo.jpg', await convertToJpeg(uri)));
   }
   return photos;
 }
