@@ -5,6 +5,7 @@ import { ParkShortcut } from '../features/parking/ParkShortcut';
 import { SharedGarages } from '../features/sharing/SharedGarages';
 import { SosShortcut } from '../features/sos/SosShortcut';
 import { PendingTransfers } from '../features/transfer/PendingTransfers';
+import { Afterwards } from '../ui/Afterwards';
 import { Row, Stack } from '../ui/layout';
 import { useIsDesktop } from '../ui/theme';
 
@@ -13,14 +14,16 @@ export const GarageTab = (): ReactNode => (
     above={
       <>
         <RoadShortcuts />
-        <PendingTransfers />
+        <Afterwards>
+          <PendingTransfers />
+        </Afterwards>
       </>
     }
     below={
-      <>
+      <Afterwards>
         <ImportInvitation />
         <SharedGarages />
-      </>
+      </Afterwards>
     }
   />
 );

@@ -7,6 +7,7 @@ import { useHelperPosition } from '../features/help/useHelperPosition';
 import { useNotificationSetup } from '../features/notifications/device';
 import { onNotificationOpened } from '../platform/notifications';
 import { useSession } from '../platform/session';
+import { Afterwards } from '../ui/Afterwards';
 import { goTo } from '../ui/navigation';
 import { ScreenStack } from './ScreenStack';
 
@@ -15,7 +16,9 @@ export function SignedInLayout(): ReactNode {
   if (useSession((session) => session === null)) return <SignInScreen />;
   return (
     <GarageProvider>
-      <Upkeep />
+      <Afterwards>
+        <Upkeep />
+      </Afterwards>
       <ScreenStack />
     </GarageProvider>
   );

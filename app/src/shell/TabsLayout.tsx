@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Afterwards } from '../ui/Afterwards';
 import { Icon } from '../ui/Icon';
 import { useTabsInView } from '../ui/navigation';
 import { Text } from '../ui/Text';
@@ -60,7 +61,9 @@ function TabBar({ routeName }: { routeName: string | undefined }): ReactNode {
             </Text>
             {Badge && (
               <View style={styles.badge}>
-                <Badge />
+                <Afterwards>
+                  <Badge />
+                </Afterwards>
               </View>
             )}
           </Touchable>

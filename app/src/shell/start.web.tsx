@@ -48,6 +48,8 @@ function Website(): ReactNode {
   }
 
   if (loaded.Router && !isAtFrontDoor) return <loaded.Router />;
+  // The screens come from the device then, and drawing a spinner first would only hold them up.
+  if (isReturning && !loaded.error) return null;
   return (
     <AppFrame>
       {isAtFrontDoor ? (

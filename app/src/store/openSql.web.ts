@@ -8,7 +8,10 @@ async function open(name: string, triesLeft = 20): Promise<Sql> {
   // Imported only now, because its worker takes the files as soon as it loads.
   const { openDatabaseAsync } = await import('expo-sqlite');
   try {
-    return await openDatabaseAsync(`${name}.db`);
+    const database = await openDatabaseAsync(`${name}.db`);
+    // No other tab can have it, so SQLite may keep its journal open between writes.
+    await database.execAsync('pragma locking_mode = exclusive');
+    return database;
   } catch (error) {
     // A closed page's worker lets go of the files a moment after its lock.
     if (triesLeft === 0) throw error;

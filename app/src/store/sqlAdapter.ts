@@ -16,6 +16,7 @@ const unused = (...parameters: unknown[]): void =>
  */
 export function sqlAdapter(sql: Sql, dbName: string, schema: AppSchema, migrations: SchemaMigrations): DatabaseAdapter {
   let queue: Promise<unknown> = Promise.resolve();
+  let untaken: Map<string, string> | undefined;
 
   // WatermelonDB needs its calls answered in order.
   function inTurn<T>(callback: ResultCallback<T>, work: () => Promise<T>): void {
@@ -25,14 +26,22 @@ export function sqlAdapter(sql: Sql, dbName: string, schema: AppSchema, migratio
     );
   }
 
-  // As one JSON value, which crosses from the database's thread far faster than cell by cell.
-  async function readWhole(table: TableSchema): Promise<DirtyRaw[]> {
-    const pairs = columnsOf(table).map((column) => `'${column}', "${column}"`);
-    const [found] = await sql.getAllAsync<{ json: string }>(
-      `select json_group_array(json_object(${pairs.join()})) as json from "${table.name}"`,
-      [],
-    );
-    return JSON.parse(found?.json ?? '[]') as DirtyRaw[];
+  // All tables in one statement, each as one JSON value: every call, and every cell, crosses from another thread.
+  async function readAll(): Promise<Map<string, string>> {
+    const selects = Object.values(schema.tables).map((table) => {
+      const pairs = columnsOf(table).map((column) => `'${column}', "${column}"`);
+      return `(select json_group_array(json_object(${pairs.join()})) from "${table.name}") as "${table.name}"`;
+    });
+    const [tables = {}] = await sql.getAllAsync<Record<string, string>>(`select ${selects.join()}`, []);
+    return new Map(Object.entries(tables));
+  }
+
+  /** A table is asked for once, and again only after the database was erased. */
+  async function takeRows({ name }: TableSchema): Promise<DirtyRaw[]> {
+    untaken ??= await readAll();
+    const json = untaken.get(name) ?? '[]';
+    untaken.delete(name);
+    return JSON.parse(json) as DirtyRaw[];
   }
 
   return {
@@ -41,7 +50,7 @@ export function sqlAdapter(sql: Sql, dbName: string, schema: AppSchema, migratio
     migrations,
     query(query, callback) {
       const table = schema.tables[query.table] as TableSchema;
-      inTurn(callback, async () => (await readWhole(table)).map((row) => sanitizedRaw(row, table)));
+      inTurn(callback, async () => (await takeRows(table)).map((row) => sanitizedRaw(row, table)));
     },
     batch(operations, callback) {
       // Encoded at once, since raw records may change while the batch waits its turn.
@@ -51,7 +60,7 @@ export function sqlAdapter(sql: Sql, dbName: string, schema: AppSchema, migratio
       };
       inTurn(callback, statements.length > 1 ? () => inTransaction(sql, run) : run);
     },
-    unsafeResetDatabase: (callback) => inTurn(callback, () => eraseAll(sql, schema)),
+    unsafeResetDatabase: (callback) => inTurn(callback, () => eraseAll(sql, schema).then(() => untaken?.clear())),
     find: unused,
     queryIds: unused,
     unsafeQueryRaw: unused,

@@ -2,7 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { TABLES } from '@garage/core/garage/tables';
 import type { Garage } from './schema';
 import { syncOnce } from './sync';
+import { syncStateOf } from './syncState';
 
+const AFTER_OPENING_MS = 500;
 const AFTER_EDIT_MS = 400;
 const WHILE_IDLE_MS = 30_000;
 const FIRST_RETRY_MS = 2000;
@@ -77,7 +79,8 @@ export function startSyncLoop(garage: Garage): SyncLoop {
     ),
     garage.db.observe('deletions', (stored) => stored.forEach(({ sendAt }) => syncIn(sendAt - garage.now()))),
   ];
-  syncIn(0);
+  // A garage with something to show is drawn first.
+  void syncStateOf(garage).then(({ cursor }) => syncIn(cursor > 0 ? AFTER_OPENING_MS : 0));
 
   return {
     status,
