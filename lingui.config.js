@@ -9,6 +9,6 @@ export default defineConfig({
     include: [`<rootDir>/${workspace}/src`],
     exclude: ['**/*.test.*', '**/*.d.ts', '**/locales/**'],
   })),
-  format: formatter({ lineNumbers: false, printPlaceholdersInComments: false }),
+  format: formatter({ origins: false, printPlaceholdersInComments: false }),
   compileNamespace: 'ts',
 });
