@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: PHONE,
     locale: 'en-GB',
     timezoneId: 'Asia/Tbilisi',
+    // Storing the whole website is most of what a new browser costs. Tests that go offline allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

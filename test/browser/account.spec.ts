@@ -6,6 +6,8 @@ import { photo } from '../support/files.ts';
 import { button, chooseFile, fill, goOffline, goOnline, link, save, synced, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a driver changes their username, avatar and language', async ({ server, open }) => {
   await server.signUp('Taken');
   const user = await server.signUp();

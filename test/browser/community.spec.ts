@@ -3,6 +3,8 @@ import { addDirectChat, say } from '../../dev/conversations.ts';
 import { button, field, fill, goOffline, goOnline, link, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 const bubble = (page: Page, words: string) => page.getByRole('log').getByText(words, { exact: true });
 
 async function write(page: Page, words: string) {

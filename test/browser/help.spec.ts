@@ -5,6 +5,8 @@ import { about, askForHelp, helperAt, northOf, noticesOf } from '../support/help
 import { button, fill, goOffline, goOnline, link, stat, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 const SPOT = { lat: 41.71514, lng: 44.78712 };
 const toggle = (page) => page.getByRole('switch', { name: 'Help drivers near me' });
 

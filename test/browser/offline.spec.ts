@@ -16,6 +16,8 @@ import {
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 async function addFillUp(page, odometer) {
   await link(page, 'Add fill-up').first().click();
   await save(page, { Odometer: odometer, Litres: '35,5', 'Total price': '140' });

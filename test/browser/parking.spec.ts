@@ -4,6 +4,8 @@ import { addVehicle } from '../../dev/records.ts';
 import { button, fill, goOffline, link, save, stat, synced, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 // Away from the middle of Tbilisi, around which the app fetches its first towing list.
 const CAR = { lat: 41.723817, lng: 44.751529 };
 const TO_THE_SOUTH_WEST = { latitude: CAR.lat - 0.001, longitude: CAR.lng - 0.001, accuracy: 10 };

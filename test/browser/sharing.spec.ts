@@ -8,6 +8,8 @@ import { pagesOf } from '../support/pdfText.ts';
 import { button, fill, goOffline, link, stat, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 async function addCamry(owner) {
   const fileId = randomUUID();
   const vehicleId = await addVehicle(

@@ -3,6 +3,8 @@ import { placeProviders } from '../support/placeProviders.ts';
 import { button, goOffline, goOnline, link, synced, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
+test.use({ serviceWorkers: 'allow' });
+
 const GUDAURI = { lat: 42.4781, lng: 44.4762 };
 
 async function readySms(page) {

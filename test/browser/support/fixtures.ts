@@ -18,7 +18,8 @@ interface Fixtures {
 }
 
 // Chromium itself logs each refused or failed request.
-const NETWORK_NOISE = /Failed to load resource|WebSocket connection to|GL Driver Message/;
+const NETWORK_NOISE =
+  /Failed to load resource|WebSocket connection to|GL Driver Message|Service Worker registration blocked/;
 
 export const test = base.extend<Fixtures>({
   async server({}, use) {
