@@ -31,7 +31,7 @@ export async function createHttpServer({ log, settings }: Context): Promise<Fast
     done();
   });
 
-  await sendSecurityHeaders(fastify, settings);
+  sendSecurityHeaders(fastify, settings);
   await limitRequests(fastify, settings.requestsPerMinute);
   await fastify.register(multipart);
   await fastify.register(compress, {

@@ -1,20 +1,21 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { ServerSettings } from './context.ts';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
 /** The website runs only its own scripts, and talks only to this server and the map's. */
-export async function sendSecurityHeaders(
+export function sendSecurityHeaders(
   fastify: FastifyInstance,
   { publicUrl, mapStyleUrl, mapTileUrls }: ServerSettings,
-): Promise<void> {
+): void {
   const mapOrigins = [mapStyleUrl, ...mapTileUrls].filter(Boolean).map((url) => new URL(url).origin);
   // Not every browser counts a socket as 'self'.
   const socketOrigin = publicUrl.replace(/^http/, 'ws');
 
-  await fastify.register(helmet, {
+  // Not Fastify's plugin, which works the policy out anew for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
     contentSecurityPolicy: {
@@ -37,4 +38,5 @@ export async function sendSecurityHeaders(
       },
     },
   });
+  fastify.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

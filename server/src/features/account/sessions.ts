@@ -7,6 +7,7 @@ import type { Language } from '@garage/core/measures/languages';
 import { DAY_MS, instantAfter, type Instant } from '@garage/core/measures/time';
 import type { Authenticate } from '../../platform/api.ts';
 import type { Context } from '../../platform/context.ts';
+import { sharedLookup } from '../../platform/lookups.ts';
 import { findOrCreateProfile } from './profiles.ts';
 
 /** A session ends after this long without use. */
@@ -40,6 +41,10 @@ export function authenticator(context: Context): Authenticate {
   const { db, pool, clock } = context;
   // Only the signature check is remembered. The session row is read every time, so ending it takes effect at once.
   const sessionIds = new LRUCache<string, string>({ max: 10_000 });
+  const sessionNamed = sharedLookup<{ id: string; userId: string; expiresAt: Instant }>(pool, {
+    name: 'read-sessions',
+    text: 'select id, user_id as "userId", expires_at as "expiresAt" from sessions where id = any($1)',
+  });
 
   async function verify(token: string): Promise<string> {
     const { payload } = await jwtVerify<{ sid: string }>(token, keyOf(context), { algorithms: ['HS256'] }).catch(() =>
@@ -51,12 +56,7 @@ export function authenticator(context: Context): Authenticate {
 
   return async (token) => {
     const sessionId = sessionIds.get(token) ?? (await verify(token));
-    const { rows } = await pool.query<{ userId: string; expiresAt: Instant }>({
-      name: 'read-session',
-      text: 'select user_id as "userId", expires_at as "expiresAt" from sessions where id = $1',
-      values: [sessionId],
-    });
-    const [session, now] = [rows[0], clock.now()];
+    const [session, now] = [await sessionNamed(sessionId), clock.now()];
     if (!session || session.expiresAt <= now.toISOString()) throw errors.unauthorized();
 
     if (session.expiresAt < instantAfter(now, SESSION_LIFETIME_MS - DAY_MS)) {

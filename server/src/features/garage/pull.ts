@@ -5,6 +5,7 @@ import { id } from '@garage/core/api/fields';
 import { PULL_PAGE_SIZE, type PullPage } from '@garage/core/garage/contracts';
 import { TABLES, type AnyRow, type Table } from '@garage/core/garage/tables';
 import type { Transaction } from '../../platform/database.ts';
+import { sharedLookup } from '../../platform/lookups.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { inSnapshot } from '../../platform/reading.ts';
 import { assertNotRestored, FIRST_HEAD } from './commits.ts';
@@ -22,25 +23,23 @@ interface PullRequest {
   page?: string;
 }
 
-export async function pullPage(
-  { db, pool }: Platform,
-  ownerId: string,
-  { cursor, seen, page }: PullRequest,
-): Promise<PullPage> {
-  const { rows: heads } = await pool.query<{ counter: number }>({
-    name: 'read-garage-head',
-    text: 'select counter from garage_heads where owner_id = $1',
-    values: [ownerId],
+export function puller({ db, pool }: Platform): (ownerId: string, request: PullRequest) => Promise<PullPage> {
+  const headOf = sharedLookup<{ id: string; counter: number }>(pool, {
+    name: 'read-garage-heads',
+    text: 'select owner_id as id, counter from garage_heads where owner_id = any($1)',
   });
-  const head = heads[0]?.counter ?? FIRST_HEAD;
-  if (cursor === head && seen <= head) return { head, rows: {}, tombstones: [], next: null };
 
-  const after = place.safeParse(page?.split('_') ?? [cursor, LAST_ID, 'vehicles']);
-  if (!after.success) throw errors.invalid();
-  return inSnapshot(db, async (snapshot) => {
-    await assertNotRestored(snapshot, ownerId, Math.max(cursor, seen));
-    return readPage(snapshot, ownerId, after.data);
-  });
+  return async (ownerId, { cursor, seen, page }) => {
+    const head = (await headOf(ownerId))?.counter ?? FIRST_HEAD;
+    if (cursor === head && seen <= head) return { head, rows: {}, tombstones: [], next: null };
+
+    const after = place.safeParse(page?.split('_') ?? [cursor, LAST_ID, 'vehicles']);
+    if (!after.success) throw errors.invalid();
+    return inSnapshot(db, async (snapshot) => {
+      await assertNotRestored(snapshot, ownerId, Math.max(cursor, seen));
+      return readPage(snapshot, ownerId, after.data);
+    });
+  };
 }
 
 async function readPage(snapshot: Transaction, ownerId: string, after: Place): Promise<PullPage> {

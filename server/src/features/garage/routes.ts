@@ -3,14 +3,15 @@ import * as contracts from '@garage/core/garage/contracts';
 import type { Api } from '../../platform/api.ts';
 import type { Context } from '../../platform/context.ts';
 import { uploadedBytes } from '../../platform/uploads.ts';
-import { pullPage } from './pull.ts';
+import { puller } from './pull.ts';
 import { applyBatch } from './push.ts';
 import { readableFile, releaseAbandonedFiles, storeVehicleFile, type MayViewGarage } from './vehicleFiles.ts';
 
 export function registerGarage(api: Api, context: Context, { mayViewGarage }: { mayViewGarage: MayViewGarage }): void {
   const { db, files, jobs } = context;
 
-  api.handle(contracts.pullChanges, ({ userId, query }) => pullPage(context, userId, query));
+  const pullPage = puller(context);
+  api.handle(contracts.pullChanges, ({ userId, query }) => pullPage(userId, query));
   api.handle(contracts.pushChanges, ({ userId, body }) => applyBatch(context, userId, body), {
     bodyLimit: contracts.MAX_PUSH_BYTES,
   });
