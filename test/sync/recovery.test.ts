@@ -4,6 +4,7 @@ import { putBack } from '../../app/src/store/garage/attention.ts';
 import { deleteRecord, saveRecords } from '../../app/src/store/garage/edits.ts';
 import { addVehicle, newRecord } from '../../dev/records.ts';
 import { pdf } from '../support/files.ts';
+import { sell } from '../support/handovers.ts';
 import { serverForTests } from '../support/jestServer.ts';
 import { backUp } from './backups.ts';
 import { startDevice } from './device.ts';
@@ -18,6 +19,9 @@ async function twoDevices(children) {
   await syncBoth();
   return { owner, vehicleId, phone, laptop, syncBoth };
 }
+
+const retype = (device, cost, typed) =>
+  saveRecords(device, { table: 'costs', id: cost.id, fields: { ...cost, ...typed }, changed: Object.keys(typed) });
 
 const putAllBack = async (device) =>
   putBack(
@@ -58,6 +62,34 @@ test('an edit that a delete beat can be put back as a new record', async () => {
   await putAllBack(laptop);
   await syncBoth();
   expect(await phone.db.all('costs')).toMatchObject([{ title: 'Worth keeping' }]);
+});
+
+test('a form that stayed open while its car was sold and bought back changes only the field that was typed in', async () => {
+  const { owner, vehicleId, phone, laptop, syncBoth } = await twoDevices({ costs: [{ notes: 'Old' }] });
+  const [opened] = await phone.db.all('costs');
+  const buyer = await server.signUp();
+  await sell(owner, buyer, vehicleId);
+  await phone.sync();
+  await sell(buyer, owner, vehicleId);
+  await retype(laptop, opened, { notes: 'Newer' });
+  await laptop.sync();
+
+  await retype(phone, opened, { title: 'Typed late' });
+  await syncBoth();
+  expect(await laptop.db.all('costs')).toMatchObject([{ title: 'Typed late', notes: 'Newer' }]);
+});
+
+test('a form that outlived its record keeps what was typed in Needs attention, and brings nothing back', async () => {
+  const { phone, laptop, syncBoth } = await twoDevices({ costs: [{}, {}] });
+  const [typedIn, untouched] = await laptop.db.all('costs');
+  for (const { id } of [typedIn, untouched]) await deleteRecord(phone, 'costs', id);
+  await syncBoth();
+
+  await retype(laptop, typedIn, { title: 'Typed late' });
+  await retype(laptop, untouched, {});
+  await syncBoth();
+  expect(await laptop.db.all('costs')).toEqual([]);
+  expect(await laptop.attention()).toMatchObject([{ reason: 'gone', record: { title: 'Typed late' } }]);
 });
 
 test('completing a reminder on two devices makes one successor', async () => {

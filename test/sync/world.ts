@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { hasCode } from '@garage/core/api/errors';
 import { vehicleIdOf } from '@garage/core/garage/tables';
 import { acceptTransfer, cancelTransfer, offerTransfer } from '@garage/core/transfer/contracts';
-import { deleteRecord, saveRecords } from '../../app/src/store/garage/edits.ts';
+import { applyEdit, deleteRecord } from '../../app/src/store/garage/edits.ts';
 import { seededRandom } from '../../dev/random.ts';
 import { newRecord } from '../../dev/records.ts';
 import { beginCommits } from '../../server/src/features/garage/commits.ts';
@@ -36,7 +36,14 @@ async function witnessArrivals(db) {
 export async function createWorld(server, seed) {
   const random = seededRandom(seed);
   const pick = (items) => items[Math.floor(random() * items.length)];
-  const world = { devices: [], writes: [], deletedIds: new Set(), lostWithDatabase: new Set(), isNetworkFlaky: true };
+  const world = {
+    devices: [],
+    writes: [],
+    typedOver: new Set(),
+    deletedIds: new Set(),
+    lostWithDatabase: new Set(),
+    isNetworkFlaky: true,
+  };
   await witnessArrivals(server.db);
 
   const flakyNetwork = (luck) => async (send) => {
@@ -66,12 +73,11 @@ export async function createWorld(server, seed) {
   async function write(device, { table, id, fields }, isNew) {
     const field = pick(WRITTEN_FIELDS[table]);
     const value = `write-${world.writes.length}`;
-    world.writes.push({ device, id, field, value, vehicleId: vehicleIdOf(table, { ...fields, id }) });
-    await saveRecords(device, {
-      table,
-      id,
-      fields: { ...fields, [field]: value },
-      changed: isNew ? undefined : [field, 'currency'],
+    world.writes.push({ id, field, value, vehicleId: vehicleIdOf(table, { ...fields, id }) });
+    const edit = { table, id, fields: { ...fields, [field]: value }, changed: isNew ? undefined : [field, 'currency'] };
+    await device.db.write(async (batch) => {
+      world.typedOver.add((await device.db.find(table, id))?.[field]);
+      await applyEdit(device, batch, edit);
     });
   }
 

@@ -55,14 +55,21 @@ export function putBack(garage: Garage, itemIds: string[], otherVehicleId?: stri
     const vehicleIds = new Map((await db.all('vehicles')).map(({ id }) => [id, id]));
 
     async function save({ id: itemId, table, record, changed, reason }: AttentionItem): Promise<string> {
+      const held = await db.find(table, record.id);
       // The server never takes a deleted id again.
-      const isBuried = reason !== 'restored' && reason !== 'invalid' && !(await db.find(table, record.id));
+      const isBuried = reason !== 'restored' && reason !== 'invalid' && !held;
       const id = isBuried ? newId() : record.id;
       const fileId = fileIdOf(record);
       const file = (fileId ? await files.read(fileId) : null) ?? undefined;
       const fileFields = file ? { [FILE_FIELDS[table] ?? '']: newId() } : {};
       const fields = { ...record, ...fileFields } as unknown as Fields<Table>;
-      await applyEdit(garage, batch, { table, id, fields, file, changed: [...changed, ...Object.keys(fileFields)] });
+      await applyEdit(garage, batch, {
+        table,
+        id,
+        fields,
+        file,
+        changed: held && [...changed, ...Object.keys(fileFields)],
+      });
       batch.remove('deletions', id);
       batch.remove('attention', itemId);
       return id;

@@ -1,13 +1,13 @@
 import { fieldsOf, type AnyRow, type Fields, type Table } from '@garage/core/garage/tables';
 import type { Bytes } from '../../platform/files/types';
 import type { Garage, GarageBatch } from './schema';
-import { edited, fileIdOf } from './tracking';
+import { edited, fileIdOf, sentExcept } from './tracking';
 
 export interface Edit<T extends Table = Table> {
   table: T;
   id: string;
   fields: Fields<T>;
-  /** Of a record that exists, only these fields are set, so that another device's edits to the rest stand. */
+  /** Only these fields are set, so that another device's edits to the rest stand. A new record has none. */
   changed?: string[];
   /** The content of the file that the fields name, when it is new. */
   file?: Bytes;
@@ -20,7 +20,10 @@ export async function applyEdit(
 ): Promise<void> {
   const typed: AnyRow = { ...fields, id };
   const before = await db.find(table, id);
-  batch.put(table, edited(table, before, { ...fieldsOf(table, typed, before && changed), id }));
+  const set = fieldsOf(table, typed, changed);
+  if (before || !changed) batch.put(table, edited(table, before, { ...set, id }));
+  // The record left while its form was open. Sent as a new one, its stale fields would undo later edits if it returned.
+  else if (changed.length > 0) batch.put(table, sentExcept({ ...fieldsOf(table, typed), id }, Object.keys(set)));
 
   const fileId = fileIdOf(typed);
   if (file && fileId) {
