@@ -6,6 +6,7 @@ import { AppFrame } from './AppFrame';
 import { Banners } from './Banners';
 import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
+import { Upkeep } from './Upkeep';
 
 const BANNERS = <Banners />;
 
@@ -17,6 +18,7 @@ export function RootLayout(): ReactNode {
       <ScreenBanners value={BANNERS}>
         <ScreenStack />
       </ScreenBanners>
+      {isSignedIn && <Upkeep />}
     </AppFrame>
   );
 }

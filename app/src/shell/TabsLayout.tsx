@@ -10,7 +10,10 @@ import { Text } from '../ui/Text';
 import { radius, themed, useIsDesktop } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { MAIN_TABS } from './destinations';
-import { TabScene } from './TabScene';
+import { Layers } from './Layers';
+
+// Only the router's own view needs them declared, which makes it draw every screen a second time.
+const DECLARED_TABS = Platform.OS === 'web' ? [] : MAIN_TABS;
 
 const routeNameOf = (href: string): string => href.slice(1) || 'index';
 
@@ -21,13 +24,16 @@ export function TabsLayout(): ReactNode {
     <Tabs
       // A browser's Back retraces the tabs. Android's leads to the first.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      layout={(screens) => (
+        <>
+          <Layers {...screens} />
+          {!isDesktop && <TabBar routeName={screens.state.routes[screens.state.index]?.name} />}
+        </>
+      )}
       screenOptions={{ headerShown: false, sceneStyle: useStyles().scene }}
-      tabBar={({ state }) => !isDesktop && <TabBar routeName={state.routes[state.index]?.name} />}
+      tabBar={() => null}
     >
-      {MAIN_TABS.map(({ href }) => (
-        <Tabs.Screen key={href} name={routeNameOf(href)} />
-      ))}
+      {DECLARED_TABS.map(({ href }) => <Tabs.Screen key={href} name={routeNameOf(href)} />)}
     </Tabs>
   );
 }

@@ -2,28 +2,32 @@
 // every screen with no further request.
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { isOpenInAnotherTab } from '../platform/browserTabs';
 import { useSession } from '../platform/session';
-import { openSql } from '../store/openSql';
+import { openSql, startSql } from '../store/openSql.web';
 import { ErrorState, Loading } from '../ui/states';
 import { AppFrame } from './AppFrame';
 
 // Leaves the network to the sign-in's fonts first.
 const PREFETCH_AFTER_MS = 500;
 
-async function loadRouter(): Promise<ComponentType> {
-  const { Router } = await import('./Router.web');
-  // Only now, so that storing the whole site does not compete with what the user is waiting for.
-  if (!__DEV__ && 'serviceWorker' in navigator) navigator.serviceWorker.register('/sw.js').catch(() => undefined);
-  return Router;
-}
+const owner = useSession.getState()?.profile.email;
+const isReturning = owner !== undefined;
+const opensGarage = isReturning && !isOpenInAnotherTab();
 
-const isReturning = useSession.getState() !== null;
-if (isReturning && !isOpenInAnotherTab()) {
-  // The database starts on its own thread while the screens load. Whoever needs either reports its failure.
-  void Promise.allSettled([openSql('garage'), loadRouter()]);
+// Whoever needs the thing later reports its failure.
+const ignore = (): void => undefined;
+
+async function loadRouter(): Promise<ComponentType> {
+  // The database's thread is started before any screen is drawn, and reads the garage meanwhile.
+  if (opensGarage) openSql('garage').catch(ignore);
+  const [{ Router, openGarage }] = await Promise.all([import('./Router.web'), opensGarage && startSql().catch(ignore)]);
+  if (opensGarage) openGarage(owner).catch(ignore);
+  // Only now, so that storing the whole site does not compete with what the user is waiting for.
+  if (!__DEV__ && 'serviceWorker' in navigator) navigator.serviceWorker.register('/sw.js').catch(ignore);
+  return Router;
 }
 
 function Website(): ReactNode {
@@ -34,7 +38,8 @@ function Website(): ReactNode {
   useEffect(() => {
     const load = (): void =>
       void loadRouter().then(
-        (Router) => setLoaded({ Router }),
+        // As a transition, drawing pauses for the database's messages.
+        (Router) => startTransition(() => setLoaded({ Router })),
         (error: unknown) => setLoaded({ error }),
       );
     if (!isAtFrontDoor) return load();
@@ -64,3 +69,5 @@ function Website(): ReactNode {
 }
 
 registerRootComponent(Website);
+// Only after that call, which loads Expo, and with it what `import()` needs.
+if (isReturning) loadRouter().catch(ignore);

@@ -1,12 +1,14 @@
+import type * as Sqlite from 'expo-sqlite';
 import { holdStorage } from '../platform/browserTabs';
 import type { Sql } from './sql';
 
 const databases = new Map<string, Promise<Sql>>();
 
+/** Imports SQLite only once this tab holds the storage, because its worker takes the files as soon as it loads. */
+export const startSql = (): Promise<typeof Sqlite> => holdStorage().then(() => import('expo-sqlite'));
+
 async function open(name: string, triesLeft = 20): Promise<Sql> {
-  await holdStorage();
-  // Imported only now, because its worker takes the files as soon as it loads.
-  const { openDatabaseAsync } = await import('expo-sqlite');
+  const { openDatabaseAsync } = await startSql();
   try {
     const database = await openDatabaseAsync(`${name}.db`);
     // No other tab can have it, so SQLite may keep its journal open between writes.

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 /** Leaves its children out until the first frame is drawn, so that what the user came for does not wait for them. */
-export function Afterwards({ children }: { children: ReactNode }): ReactNode {
+export function Afterwards({ meanwhile, children }: { meanwhile?: ReactNode; children: ReactNode }): ReactNode {
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
     let frame = requestAnimationFrame(() => {
@@ -9,5 +9,5 @@ export function Afterwards({ children }: { children: ReactNode }): ReactNode {
     });
     return () => cancelAnimationFrame(frame);
   }, []);
-  return isDrawn ? children : null;
+  return isDrawn ? children : meanwhile;
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TextColor } from './Text';
 import { useColors, useTone, type Tone } from './theme';
@@ -7,7 +7,7 @@ import { useColors, useTone, type Tone } from './theme';
 /** Import each from its own file: `import Car from 'lucide-react-native/icons/car'`. */
 export type IconType = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'muted',
   size = 20,
@@ -21,7 +21,7 @@ export function Icon({
       <Glyph color={useColors()[color]} size={size} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted tile, to lead a row or an empty state. */
 export function IconTile({

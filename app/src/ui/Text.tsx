@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { useColors } from './theme';
+import { styleFor, useColors } from './theme';
 
 /** Phones use their system font, which has Georgian. The website brings its own. */
 export const fontFamily = Platform.select({ web: 'Inter, "Noto Sans Georgian", system-ui, sans-serif' });
@@ -37,6 +37,8 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
 });
 
+const ink = styleFor('color');
+
 export type TextColor = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'warning' | 'success';
 
 interface Props extends TextProps {
@@ -55,7 +57,7 @@ export function Text({ variant = 'body', color = 'text', align, tabular, grow, s
     <NativeText
       style={[
         variants[variant],
-        { color: colors[color] },
+        ink(colors[color]),
         align && styles[align],
         tabular && styles.tabular,
         grow && styles.grow,

@@ -2,7 +2,7 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { AlignedLabels } from './AlignedLabels';
 import { Text } from './Text';
-import { radius, space, themed, useIsDesktop } from './theme';
+import { radius, space, styleFor, themed, useIsDesktop } from './theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -12,8 +12,12 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const gapOf = styleFor('gap');
+const aligned = styleFor('alignItems');
+const justified = styleFor('justifyContent');
+
 export function Stack({ gap = 'md', align, justify, grow, style, ...props }: StackProps): ReactNode {
-  const layout = { gap: gap === 'none' ? undefined : space[gap], alignItems: align, justifyContent: justify };
+  const layout = [gap !== 'none' && gapOf(space[gap]), aligned(align), justified(justify)];
   return <View style={[layout, grow && styles.grow, style]} {...props} />;
 }
 

@@ -76,12 +76,28 @@ export function useTone(tone: Tone): { color: string; backgroundColor: string } 
     : { color: colors[tone], backgroundColor: colors[`${tone}Soft`] };
 }
 
-/** Makes a hook for styles that depend on the colours. Both sets are built once. */
+/** Makes a hook for styles that depend on the colours. Each set is built once, when it is first needed. */
 export function themed<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheets: Partial<Record<keyof typeof SCHEMES, Styles>> = {};
   return function useStyles() {
-    return sheets[useScheme()];
+    const scheme = useScheme();
+    return (sheets[scheme] ??= StyleSheet.create(build(SCHEMES[scheme])));
+  };
+}
+
+/**
+ * Gives one shared style for each value of a property, such as a colour or a gap. In a browser, a style that is written
+ * inline is converted anew on every draw.
+ */
+export function styleFor<Property extends keyof TextStyle>(
+  property: Property,
+): (value: TextStyle[Property]) => Pick<TextStyle, Property> | undefined {
+  const styles = new Map<TextStyle[Property], TextStyle>();
+  return (value) => {
+    if (value !== undefined && !styles.has(value))
+      styles.set(value, StyleSheet.create({ style: { [property]: value } }).style);
+    return styles.get(value);
   };
 }

@@ -1,27 +1,27 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { VehicleRecords } from '@garage/core/garage/tables';
-import { useProfile } from '../../platform/session';
-import { openGarage, type OpenGarage } from '../../store/garage/openGarage';
+import { useOpenGarage, type OpenGarage } from '../../store/garage/openGarage';
 import type { GarageContents } from '../../store/garage/view';
+import { Afterwards } from '../../ui/Afterwards';
 import { Loading } from '../../ui/states';
 import { StorageRefused } from '../../ui/StorageRefused';
 
 const GarageContext = createContext<OpenGarage | null>(null);
 
-/** Opens the signed-in owner's garage, and shows its children once that is read. */
-export function GarageProvider({ children }: { children: ReactNode }): ReactNode {
-  const { email } = useProfile();
-  const [garage, setGarage] = useState<OpenGarage | 'refused'>();
-  useEffect(() => {
-    openGarage(email).then(setGarage, (error: unknown) => {
-      console.error(error);
-      setGarage('refused');
-    });
-  }, [email]);
-
-  if (garage === 'refused') return <StorageRefused />;
-  return garage ? <GarageContext value={garage}>{children}</GarageContext> : <Loading />;
+/** Shows its children once the garage is read. Until then it shows why not, unless it is `quiet`. */
+export function GarageProvider({ quiet, children }: { quiet?: boolean; children: ReactNode }): ReactNode {
+  const garage = useOpenGarage();
+  if (garage === 'closed')
+    return (
+      !quiet && (
+        <Afterwards>
+          <Loading />
+        </Afterwards>
+      )
+    );
+  if (garage === 'refused') return !quiet && <StorageRefused />;
+  return <GarageContext value={garage}>{children}</GarageContext>;
 }
 
 export function useGarage(): OpenGarage {

@@ -4,14 +4,24 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getInbox } from '@garage/core/notifications/contracts';
 import { useApiQuery } from '../../platform/queries';
+import { Afterwards } from '../../ui/Afterwards';
 import { IconButton } from '../../ui/Button';
 import { radius, themed } from '../../ui/theme';
 
-export function InboxButton(): ReactNode {
+export const InboxButton = (): ReactNode => (
+  <Afterwards meanwhile={<BellButton unread={0} />}>
+    <CountedBell />
+  </Afterwards>
+);
+
+function CountedBell(): ReactNode {
+  const { data = [] } = useApiQuery(getInbox, {}, { refetchInterval: 30_000, staleTime: 5000 });
+  return <BellButton unread={data.filter(({ read }) => !read).length} />;
+}
+
+function BellButton({ unread }: { unread: number }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const { data = [] } = useApiQuery(getInbox, {}, { refetchInterval: 30_000, staleTime: 5000 });
-  const unread = data.filter(({ read }) => !read).length;
   return (
     <View>
       <IconButton

@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand';
+import { create, type StoreApi } from 'zustand';
 import type { ApiClient } from '@garage/core/api/client';
 import type { Endpoint } from '@garage/core/api/endpoint';
 import { api } from '../../platform/api';
@@ -21,12 +21,20 @@ export interface OpenGarage extends Garage {
   erase: () => Promise<void>;
 }
 
+/** What the last `openGarage` came to. */
+export const useOpenGarage = create<OpenGarage | 'closed' | 'refused'>(() => 'closed');
+
 let database: Promise<LocalDatabase<GarageRows>> | undefined;
 let current: { owner: string; opening: Promise<OpenGarage> } | undefined;
 
 /** The signed-in owner's garage on this device, kept in sync from now on. */
 export function openGarage(owner: string): Promise<OpenGarage> {
-  if (current?.owner !== owner) current = { owner, opening: open(owner) };
+  if (current?.owner === owner) return current.opening;
+  current = { owner, opening: open(owner) };
+  current.opening.then(
+    (garage) => useOpenGarage.setState(garage, true),
+    () => useOpenGarage.setState('refused', true),
+  );
   return current.opening;
 }
 
@@ -51,6 +59,7 @@ async function open(owner: string): Promise<OpenGarage> {
     await sync.stop();
     await eraseGarage(garage);
     current = undefined;
+    useOpenGarage.setState('closed', true);
   }
   return { ...garage, contents: view.contents, sync, erase };
 }

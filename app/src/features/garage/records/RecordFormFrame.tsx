@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { vehicleName, type ChildTable } from '@garage/core/garage/tables';
 import { IconButton } from '../../../ui/Button';
 import { FormScreen } from '../../../ui/form/FormScreen';
@@ -27,7 +27,15 @@ export function RecordFormFrame({ table, id, records: { vehicle }, isNew, form, 
       actions={!isNew && <IconButton icon={Trash} color="danger" label={t`Delete`} onPress={remove} />}
       isAbandoned={isDeleted}
     >
-      {children}
+      <Fields isSaving={form.isSubmitting || form.isSubmitted}>{children}</Fields>
     </FormScreen>
   );
 }
+
+/** Not redrawn in the moment that saving takes, since the screen is about to close. */
+const Fields = memo(
+  function Fields({ children }: { isSaving: boolean; children: ReactNode }): ReactNode {
+    return children;
+  },
+  (_, next) => next.isSaving,
+);

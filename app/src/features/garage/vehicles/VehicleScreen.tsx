@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { use, type ComponentType, type ReactNode } from 'react';
+import { memo, use, type ComponentType, type ReactNode } from 'react';
 import { CHILD_TABLES, vehicleName, type ChildTable, type VehicleRecords } from '@garage/core/garage/tables';
 import { Button } from '../../../ui/Button';
 import { format, joined } from '../../../ui/format';
@@ -60,12 +60,19 @@ export function VehicleScreen({ records, menu }: { records: VehicleRecords; menu
       }
       footer={!isDesktop && add}
     >
-      <TabStrip
-        tabs={CHILD_TABLES.map((value) => ({ value, label: t(KINDS[value].tab) }))}
-        value={table}
-        onChange={(chosen) => router.setParams({ tab: KINDS[chosen].slug })}
-      />
+      <KindTabs table={table} />
       <Tab records={records} />
     </Screen>
   );
 }
+
+const KindTabs = memo(function KindTabs({ table }: { table: ChildTable }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <TabStrip
+      tabs={CHILD_TABLES.map((value) => ({ value, label: t(KINDS[value].tab) }))}
+      value={table}
+      onChange={(chosen) => router.setParams({ tab: KINDS[chosen].slug })}
+    />
+  );
+});
