@@ -6,6 +6,7 @@ const FILES = [
   '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
   '@fontsource-variable/inter/files/inter-cyrillic-wght-normal.woff2',
   '@fontsource-variable/noto-sans-georgian/files/noto-sans-georgian-georgian-wght-normal.woff2',
+  'maplibre-gl/dist/maplibre-gl.mjs',
   'maplibre-gl/dist/maplibre-gl-worker.mjs',
   'maplibre-gl/dist/maplibre-gl.css',
 ];

@@ -21,7 +21,7 @@ test('the map opens where the phone is, a pin opens its sheet, and a long press 
   await tap('Rockfall');
   expect(await screen.findByText('One lane is closed.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Directions to Rockfall' })).toBeVisible();
-  expect(screen.getByText(town, { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(await screen.findByText(town, { includeHiddenElements: true })).toBeOnTheScreen();
 
   await fireEvent(screen.getByLabelText('Map'), 'longPress', {
     nativeEvent: { lngLat: [position.lng + 0.02, position.lat] },

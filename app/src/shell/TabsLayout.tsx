@@ -33,7 +33,9 @@ export function TabsLayout(): ReactNode {
       screenOptions={{ headerShown: false, sceneStyle: useStyles().scene }}
       tabBar={() => null}
     >
-      {DECLARED_TABS.map(({ href }) => <Tabs.Screen key={href} name={routeNameOf(href)} />)}
+      {DECLARED_TABS.map(({ href }) => (
+        <Tabs.Screen key={href} name={routeNameOf(href)} />
+      ))}
     </Tabs>
   );
 }

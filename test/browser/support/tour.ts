@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
 import { button, link } from './actions.ts';
 
 type Step = (page: Page) => Promise<void>;
@@ -14,11 +14,10 @@ export async function tour(page: Page, ...steps: Step[]) {
   await expect(spinners(page)).toHaveCount(0);
   // What is hovered over is a little faint.
   await page.mouse.move(0, 0);
-  // The legacy mode runs within the page, where the default opens a second one for each check.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async () => (await globalThis.axe.run({ resultTypes: ['violations'] })).violations,
+  );
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
