@@ -46,6 +46,26 @@ test('acceptance 2: 40 L over 500 km shows 8.0 L/100 km', async ({ server, open 
   await expect(stat(page, 'Average consumption')).toContainText('8.0 L/100 km');
 });
 
+test('a fill-up from the garage takes four taps besides its digits, and no scrolling', async ({ server, open }) => {
+  const owner = await server.signUp();
+  await addVehicle(owner);
+  const page = await open(owner);
+
+  for (const [control, digits] of [
+    [link(page, 'Add fill-up'), '10500'],
+    [field(page, 'Litres'), '40'],
+    [field(page, 'Total price'), '150'],
+    [button(page, 'Save')],
+  ]) {
+    await expect(control).toBeInViewport({ ratio: 1 });
+    await control.click();
+    if (digits) await page.locator('input:focus').pressSequentially(digits);
+  }
+  await expect
+    .poll(() => server.db.selectFrom('fuelLogs').selectAll().execute())
+    .toMatchObject([{ odometerKm: 10_500, quantity: 40, costMinor: 15_000, fullTank: true }]);
+});
+
 test('acceptance 3: a fill-up below the odometer is rejected, and what was typed stays', async ({ server, open }) => {
   const page = await open(await server.signUp());
   await link(page, 'Add vehicle').click();
