@@ -2,11 +2,12 @@ import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { ApiError, type errors } from '@garage/core/api/errors';
 import type { uploadErrors } from '@garage/core/api/uploads';
+import type { garageErrors } from '@garage/core/garage/contracts';
 
 /** A sentence for each code of a `defineErrors` table. */
 export type ErrorTexts<Errors = Record<string, unknown>> = Record<keyof Errors, MessageDescriptor>;
 
-const COMMON: ErrorTexts<typeof errors & typeof uploadErrors & { offline: never }> = {
+const COMMON: ErrorTexts<typeof errors & typeof uploadErrors & typeof garageErrors & { offline: never }> = {
   offline: msg`The server cannot be reached. Check your connection and try again.`,
   invalid: msg`The server could not accept this. Check what you typed.`,
   unauthorized: msg`Your session has ended. Sign in again to continue.`,
@@ -19,6 +20,7 @@ const COMMON: ErrorTexts<typeof errors & typeof uploadErrors & { offline: never 
   heic_photo: msg`HEIC photos cannot be read. Save the photo as JPEG and add it again.`,
   broken_photo: msg`This photo is damaged or too large to read. Choose another.`,
   storage_full: msg`Your storage is full. Delete some documents first.`,
+  garage_full: msg`Your garage is full. Export and delete old vehicles or records first.`,
 };
 
 export const textOfCode = (code: string, texts: ErrorTexts = {}): string =>

@@ -8,6 +8,13 @@ export const PUSH_BATCH_SIZE = 500;
 export const MAX_PUSH_BYTES = 16 * 1024 * 1024;
 export const PULL_PAGE_SIZE = 2000;
 
+/** A garage that has reached any of these takes nothing more. Devices, exports and dossiers hold it in memory. */
+export const GARAGE_LIMITS = { vehicles: 500, records: 100_000, notesBytes: 30_000_000 };
+
+export const garageErrors = defineErrors({
+  garage_full: [409, 'Your garage is full. Export and delete old vehicles or records first.'],
+});
+
 const table = z.enum(TABLES);
 const counter = z.coerce.number<number>().int().min(0);
 const recordRef = z.object({ table, id });
@@ -20,7 +27,7 @@ const change = recordRef.extend({
 export type Change = z.infer<typeof change>;
 
 const refusal = recordRef.extend({
-  reason: z.enum(['invalid', 'parent_gone', 'gone']),
+  reason: z.enum(['invalid', 'parent_gone', 'gone', 'garage_full']),
   /** The field at fault, when the reason is `invalid`. */
   field: z.string().optional(),
 });

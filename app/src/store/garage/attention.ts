@@ -57,7 +57,7 @@ export function putBack(garage: Garage, itemIds: string[], otherVehicleId?: stri
     async function save({ id: itemId, table, record, changed, reason }: AttentionItem): Promise<string> {
       const held = await db.find(table, record.id);
       // The server never takes a deleted id again.
-      const isBuried = reason !== 'restored' && reason !== 'invalid' && !held;
+      const isBuried = !held && !['restored', 'invalid', 'garage_full'].includes(reason);
       const id = isBuried ? newId() : record.id;
       const fileId = fileIdOf(record);
       const file = (fileId ? await files.read(fileId) : null) ?? undefined;

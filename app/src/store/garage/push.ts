@@ -45,8 +45,8 @@ async function settle(garage: Garage, batch: GarageBatch, changes: Change[], { r
       if (!row) continue;
       // A field that was edited again while the batch travelled stays unsent.
       const editedSince = unsentFields(table, row).filter((name) => row[name] !== fields[name]);
-      // After an invalid update the server still has the record, and the next pull repairs it.
-      const serverHasIt = !reason || (reason === 'invalid' && action === 'update');
+      // After a refused update the server may still have the record, and the next pull repairs it.
+      const serverHasIt = !reason || (reason !== 'gone' && action === 'update');
       if (reason) setAside(garage, batch, table, row, reason);
       if (serverHasIt) batch.put(table, sentExcept(row, editedSince));
       else batch.remove(table, id);

@@ -74,6 +74,7 @@ function regroup(mirror: Mirror, changed: Table[], before: VehicleRecords[]): Ve
   const visible = (table: Table): TrackedRow[] =>
     [...mirror[table].values()].filter(({ id }) => !mirror.deletions.has(id));
   const addedOrder = ({ receivedAt, id }: TrackedRow): string => `${receivedAt ?? 'unsent'}${id}`;
+  const regrouped = new Map<Table, Map<string, TrackedRow[]>>();
 
   return visible('vehicles')
     .sort((a, b) => (addedOrder(a) < addedOrder(b) ? -1 : 1))
@@ -81,13 +82,24 @@ function regroup(mirror: Mirror, changed: Table[], before: VehicleRecords[]): Ve
       const old = before.find((records) => records.vehicle.id === vehicle.id);
       const lists = perChildTable((table): object[] => {
         if (old && !changed.includes(table)) return old[table];
-        const rows = visible(table).filter((row) => vehicleIdOf(table, row) === vehicle.id);
+        if (!regrouped.has(table)) regrouped.set(table, byVehicle(table, visible(table)));
+        const rows = regrouped.get(table)?.get(vehicle.id) ?? [];
         return old && isSameList(rows, old[table]) ? old[table] : rows;
       });
       const isUnchanged =
         old && Object.is(old.vehicle, vehicle) && CHILD_TABLES.every((table) => old[table] === lists[table]);
       return isUnchanged ? old : ({ vehicle, ...lists } as unknown as VehicleRecords);
     });
+}
+
+function byVehicle(table: Table, rows: TrackedRow[]): Map<string, TrackedRow[]> {
+  const groups = new Map<string, TrackedRow[]>();
+  for (const row of rows) {
+    const group = groups.get(vehicleIdOf(table, row));
+    if (group) group.push(row);
+    else groups.set(vehicleIdOf(table, row), [row]);
+  }
+  return groups;
 }
 
 const isSameList = (a: object[], b: object[]): boolean =>

@@ -5,6 +5,7 @@ import type { Platform } from '../../platform/platform.ts';
 import { anyOf } from '../../platform/reading.ts';
 import { assertNotRestored, beginCommits, type Commit } from './commits.ts';
 import { ownedRows } from './reads.ts';
+import { isGarageFull, takesRoom } from './room.ts';
 import { synced } from './tables.ts';
 import { deleteRows, insertRows, restampRow, updateRow } from './writes.ts';
 
@@ -33,7 +34,8 @@ export function applyBatch(
 
     const refusals: Refusal[] = [];
     const byTable = Map.groupBy(changes, ({ table }) => table);
-    for (const table of TABLES) refusals.push(...(await applyWrites(commit, table, byTable.get(table) ?? [])));
+    const isFull = await isGarageFull(trx, ownerId);
+    for (const table of TABLES) refusals.push(...(await applyWrites(commit, table, byTable.get(table) ?? [], isFull)));
     for (const table of TABLES.toReversed())
       refusals.push(...(await applyDeletes(commit, table, byTable.get(table) ?? [])));
 
@@ -47,7 +49,7 @@ export function applyBatch(
   });
 }
 
-async function applyWrites(commit: Commit, table: Table, changes: Change[]): Promise<Refusal[]> {
+async function applyWrites(commit: Commit, table: Table, changes: Change[], isFull: boolean): Promise<Refusal[]> {
   const writes = changes.filter(({ action }) => action !== 'delete');
   const rows = await ownedRows(
     commit.trx,
@@ -69,8 +71,9 @@ async function applyWrites(commit: Commit, table: Table, changes: Change[]): Pro
     const merged = recordSchemas[table].safeParse(
       before ? { ...before, ...fields, vehicleId: before.vehicleId } : fields,
     );
-    if (!merged.success) {
-      refusals.push({ table, id, reason: 'invalid', field: merged.error.issues[0]?.path.join('.') });
+    if (!merged.success || (isFull && takesRoom(before, { id, ...merged.data }))) {
+      const field = merged.error?.issues[0]?.path.join('.');
+      refusals.push({ table, id, reason: merged.success ? 'garage_full' : 'invalid', field });
       if (before) await restampRow(commit, table, before);
     } else if (before) {
       const after = { ...before, ...merged.data };

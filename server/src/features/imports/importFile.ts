@@ -3,6 +3,7 @@ import { importErrors, type PastImport } from '@garage/core/imports/contracts';
 import { violates, type Database } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { beginCommits, type Commit } from '../garage/commits.ts';
+import { assertRoomInGarage } from '../garage/room.ts';
 import { insertRows } from '../garage/writes.ts';
 import { withStoredAttachments, type StoredAttachment } from './attachments.ts';
 import { findImport } from './history.ts';
@@ -43,6 +44,7 @@ async function planAndWrite(
   const plannedAfter = await lastCommit(db, ownerId);
   const earlier = await findImport(db, ownerId, id);
   if (earlier) return earlier;
+  await assertRoomInGarage(db, ownerId);
 
   const plan = await planFor(platform, ownerId, upload, 'import');
   const { format, vehicles } = plan.preview;

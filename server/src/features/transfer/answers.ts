@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Database, Transaction } from '../../platform/database.ts';
 import { beginCommits } from '../garage/commits.ts';
 import { ownedVehicle } from '../garage/reads.ts';
+import { assertRoomInGarage } from '../garage/room.ts';
 import { moveVehicle } from '../garage/writes.ts';
 import { statusAt } from './expiry.ts';
 import { announceTransfer } from './notices.ts';
@@ -65,6 +66,7 @@ export async function acceptTransfer(
     const [from, to] = await beginCommits(trx, [senderId, userId], clock.now());
     if (!(await recordAnswer(context, trx, answer))) return;
     await ownedVehicle(trx, senderId, vehicleId);
+    await assertRoomInGarage(trx, userId);
     await moveVehicle(from, to, vehicleId);
     // Read under the lock, so that it falls after all that the old owner wrote.
     await trx.insertInto('ownerChanges').values({ vehicleId, changedAt: clock.now().toISOString() }).execute();

@@ -41,7 +41,7 @@ export function AttentionRow({ item: { id, table, record, reason } }: { item: At
     table === 'vehicles'
       ? { icon: CarFront, name: t`Vehicle`, form: '/vehicles/new' }
       : { icon: KINDS[table].icon, name: t(KINDS[table].one), form: formHref(vehicleId, table) };
-  const needsFixing = !['gone', 'parent_gone', 'restored', 'storage_full'].includes(reason);
+  const needsFixing = !['gone', 'parent_gone', 'restored', 'storage_full', 'garage_full'].includes(reason);
 
   const keep = (otherVehicleId?: string): Promise<void> => putBack(garage, [id], otherVehicleId).catch(toastError);
   async function drop(): Promise<void> {
