@@ -48,3 +48,15 @@ test('a gap in the records does not make driving look cheaper', () => {
   }));
   expect(recordedDistanceKm(vehicleWith({ fuelLogs }))).toBe(2000);
 });
+
+test.each([
+  ['a full tank', [{ odometerKm: 9000, missedPrevious: true }]],
+  ['a partial one', [{ odometerKm: 9000, missedPrevious: true, fullTank: false }]],
+  ['one with no reading', [{ odometerKm: null, missedPrevious: true }, { odometerKm: 9000 }]],
+])('nor do fill-ups that the owner says were missed before %s', (_, afterGap) => {
+  const fuelLogs = [{ odometerKm: 0 }, { odometerKm: 500 }, ...afterGap, { odometerKm: 9500 }].map((log, index) => ({
+    ...log,
+    date: `2026-0${index + 1}-01`,
+  }));
+  expect(recordedDistanceKm(vehicleWith({ fuelLogs }))).toBe(1000);
+});

@@ -1,5 +1,5 @@
 import type { FuelHistory, Stretch } from '../../garage/consumption.ts';
-import { soundReadings, unrecordedStretches } from '../../garage/distance.ts';
+import { soundReadings, unrecordedStretches, type Driving } from '../../garage/distance.ts';
 import type { Fuel } from '../../garage/fuels.ts';
 import { spendingByCurrency, type CostItem, type Spending } from '../../garage/ledger.ts';
 import type { OdometerRecords, Reading } from '../../garage/odometer.ts';
@@ -65,7 +65,7 @@ function odometerAfter(day: Day, readings: Reading[]): number {
   return before.km + ((after.km - before.km) * daysBetween(before.date, day)) / daysBetween(before.date, after.date);
 }
 
-function shareDriven(day: Day, { from, to }: Stretch): number {
+function shareDriven(day: Day, { from, to }: Driving): number {
   if (day >= to) return 1;
   return day <= from ? 0 : daysBetween(from, day) / daysBetween(from, to);
 }
