@@ -96,3 +96,15 @@ test.each([
   expect(odometer.withdrawn.map(({ km }) => km)).toEqual(marked);
   expect(counts.removed).toBe(removed);
 });
+
+test('a part that leaves the timeline by losing its day counts as removed, once, until it is back', async () => {
+  const { owner, params } = await carWith();
+  const part = newRecord('parts', { ...params, name: 'Airbag', installedOn: '2026-01-10' });
+  const fittedOn = (installedOn) => ({ ...part, action: 'update', fields: { installedOn } });
+  const counts: number[] = [];
+  for (const change of [part, fittedOn(null), fittedOn('2026-01-11'), fittedOn(null), { ...part, action: 'delete' }]) {
+    await pushAll(owner, [change as typeof part]);
+    counts.push((await owner.call(contracts.getVehiclePast, { params })).removedEntries);
+  }
+  expect(counts).toEqual([0, 1, 0, 1, 1]);
+});

@@ -15,12 +15,18 @@ export async function pastOf(db: Database, vehicleId: string): Promise<VehiclePa
     .execute();
 
   const retractions = db.selectFrom('retractions').where('vehicleId', '=', vehicleId);
+  const fittedParts = db
+    .selectFrom('parts')
+    .select('id')
+    .where('vehicleId', '=', vehicleId)
+    .where('installedOn', 'is not', null);
   const removed = await retractions
-    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .select(({ fn }) => fn.count<number>('recordId').distinct().as('count'))
     .where('kind', '=', 'deleted')
     .where('tableName', 'in', ['serviceRecords', 'parts', 'modifications', 'costs'])
     // A part with no day was never fitted, so it never stood in the timeline.
     .where('date', 'is not', null)
+    .where((eb) => eb('tableName', '!=', 'parts').or('recordId', 'not in', fittedParts))
     .executeTakeFirstOrThrow();
   const withdrawn = await retractions
     .select((eb) => ['date', 'stoodSince', 'retractedAt', eb.ref('odometerKm').$notNull().as('km')])

@@ -66,6 +66,8 @@ export async function updateRow(commit: Commit, table: Table, before: AnyRow, af
     .where('id', '=', before.id)
     .execute();
   if (changesReading(before, after)) await noteRetractions(commit, table, 'replaced', [before]);
+  // A part that is no longer fitted leaves the history as surely as one that is deleted.
+  if (before.installedOn && !after.installedOn) await noteRetractions(commit, table, 'deleted', [before]);
   await releaseFiles(commit.trx, table, [before]);
 }
 
