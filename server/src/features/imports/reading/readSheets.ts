@@ -81,8 +81,11 @@ function sheetsNamedForVehicles(mappings: Mapping[]): Set<string> {
   const names = mappings
     .filter((mapping) => mapping.has('quantity'))
     .map(({ grid }) => grid.sheet)
-    .filter((name) => !ORDINARY_SHEET.test(squashed(name)) && !categoryNamed(name) && !isMonthName(name));
-  return new Set(new Set(names).size > 1 ? names : []);
+    .filter((name) => !ORDINARY_SHEET.test(squashed(name)) && !categoryNamed(name));
+  // A month that stands alone among other names is a car, such as a March or an Octavia.
+  const months = new Set(names.filter(isMonthName));
+  const vehicles = new Set(months.size > 1 ? names.filter((name) => !months.has(name)) : names);
+  return vehicles.size > 1 ? vehicles : new Set();
 }
 
 function takeRow(row: Row, mapping: Mapping, drafts: Drafts, sheetVehicle: string): void {

@@ -229,6 +229,20 @@ test("a workbook's dates and numbers are taken as they are, and each car's sheet
 });
 
 test.each([
+  ['Octavia', 'Prius', ['Octavia', 'Prius']],
+  ['March', 'Vito', ['March', 'Vito']],
+  ['March', 'Apr 2026', ['']],
+  ['2025', 'Январь', ['']],
+])('sheets called %s and %s hold the vehicles %j', async (first, second, names) => {
+  const data = [
+    ['Date', 'Litres'],
+    ['2026-03-01', 40],
+  ];
+  const { vehicles } = await preview(await writeWorkbook([first, second].map((sheet) => ({ sheet, data }))).toBuffer());
+  expect(vehicles.map(({ name }) => name)).toEqual(names);
+});
+
+test.each([
   ['empty_file', () => ''],
   ['empty_file', () => 'Date,Litres\n'],
   ['not_a_table', pdf],
