@@ -10,6 +10,7 @@ export interface Payment {
   currency: string;
   /** What the total and the unit price say was bought. */
   impliedQuantity: number | null;
+  unitPriceMinor: number | null;
 }
 
 const ISO_CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
@@ -24,6 +25,7 @@ export function paymentOf(entry: Entry, quantity: Amount | null): Payment {
     return {
       costMinor: null,
       impliedQuantity: null,
+      unitPriceMinor: null,
       currency: mapping.facts.stated?.currency ?? row.reading.options.currency ?? DEFAULT_CURRENCY,
     };
   }
@@ -45,6 +47,7 @@ export function paymentOf(entry: Entry, quantity: Amount | null): Payment {
     costMinor: paid === null ? null : toMinor(paid, currency),
     currency,
     impliedQuantity: total && price ? roundTo(total / price, 3) : null,
+    unitPriceMinor: price === null ? null : toMinor(price, currency),
   };
 }
 

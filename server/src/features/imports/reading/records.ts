@@ -22,7 +22,7 @@ export function recordOf(entry: Entry): DraftRecord {
   if (!date) throw new Unreadable(i18n._('The row has no date.'));
   const odometerKm = odometerKmOf(entry);
   const written = row.amount(mapping.at('quantity', nth));
-  const { costMinor, currency, impliedQuantity } = paymentOf(entry, written);
+  const { costMinor, currency, impliedQuantity, unitPriceMinor } = paymentOf(entry, written);
   const basics = { date, odometerKm, costMinor, currency };
 
   const quantity = written?.asDecimal || impliedQuantity;
@@ -30,7 +30,8 @@ export function recordOf(entry: Entry): DraftRecord {
   if (category !== 'fuel') {
     if (written?.asDecimal)
       row.doubts.push(i18n._('The row has a quantity, but does not describe fuel, so it is not a fill-up.'));
-    return expenseOf(entry, basics, category);
+    // With neither a total nor a quantity, the price of one is what was paid.
+    return expenseOf(entry, { ...basics, costMinor: costMinor ?? unitPriceMinor }, category);
   }
   if (!quantity) {
     if (mapping.at('quantity', nth) >= 0)

@@ -148,6 +148,12 @@ test.each([
   ['dateOrder', 'Date,Litres\n01/02/2026,40', 'mdy', { firstDate: '2026-01-02' }],
   ['dateOrder', 'Date,Litres\n13/01/2026,40\n01/14/2026,30', 'mdy', { litres: 30 }],
   ['price', 'Date,Litres,Price\n2026-01-05,40,30', 'unitPrice', { fuelSpent: spent(120_000) }],
+  [
+    'price',
+    'Date,Category,Litres,Price\n2026-01-05,Fuel,40,3.1\n2026-01-06,Service,,100\n2026-01-07,Parking,,5',
+    'unitPrice',
+    { fuelSpent: spent(12_400), servicesSpent: spent(10_000), costsSpent: spent(500) },
+  ],
   ['loneSeparator', 'Date;Cost\n2026-01-05;1,250', 'decimal', { costsSpent: spent(125) }],
   ['columns', 'Päivä;Määrä\n5.1.2026;40', [{ table: 0, column: 1, role: 'quantity' }], { litres: 40 }],
   ['columns', '2026-01-05,40\n2026-01-12,30', [{ table: 0, column: 1, role: 'quantity' }], { litres: 70 }],
