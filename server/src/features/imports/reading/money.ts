@@ -26,7 +26,11 @@ export function paymentOf(entry: Entry, quantity: Amount | null): Payment {
       costMinor: null,
       impliedQuantity: null,
       unitPriceMinor: null,
-      currency: mapping.facts.stated?.currency ?? row.reading.options.currency ?? DEFAULT_CURRENCY,
+      currency:
+        currencyNamed(mapping.text(row, 'currency')) ??
+        currencyOfTable(entry) ??
+        row.reading.options.currency ??
+        DEFAULT_CURRENCY,
     };
   }
 
@@ -51,16 +55,22 @@ export function paymentOf(entry: Entry, quantity: Amount | null): Payment {
   };
 }
 
-function currencyOf({ row, mapping, nth }: Entry, besideAmount: string | undefined): string {
+const currencyNamed = (text: string): string | undefined =>
+  ISO_CURRENCIES.has(text.toUpperCase()) ? text.toUpperCase() : unitsIn(text).currency;
+
+const currencyOfTable = ({ mapping, nth }: Entry): string | undefined =>
+  mapping.headerUnits('total', nth).currency ??
+  mapping.headerUnits('unitPrice', nth).currency ??
+  mapping.facts.stated?.currency;
+
+function currencyOf(entry: Entry, besideAmount: string | undefined): string {
+  const { row, mapping } = entry;
   const { i18n, reading } = row;
   if (besideAmount && !mapping.text(row, 'currency')) return besideAmount;
   const written = mapping.text(row, 'currency');
-  if (ISO_CURRENCIES.has(written.toUpperCase())) return written.toUpperCase();
-  if (written) return unitsIn(written).currency ?? row.refuse(mapping.at('currency'));
+  if (written) return currencyNamed(written) ?? row.refuse(mapping.at('currency'));
   return (
-    mapping.headerUnits('total', nth).currency ??
-    mapping.headerUnits('unitPrice', nth).currency ??
-    mapping.facts.stated?.currency ??
+    currencyOfTable(entry) ??
     reading.answer('currency', () => ({
       message: i18n._('Which currency are the amounts in, where the file does not say?'),
       assumed: mapping.facts.likely?.currency ?? DEFAULT_CURRENCY,

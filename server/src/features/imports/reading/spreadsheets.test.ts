@@ -176,6 +176,13 @@ test('an answer never overrules what the file states', async () => {
   expect(vehicle).toMatchObject({ litres: 40, highestOdometerKm: 1000, fuelSpent: spent(6000, 'EUR') });
 });
 
+test.each([
+  'Date,Description,Cost (EUR)\n2026-01-05,Parking,5\n2026-01-06,Car wash,',
+  'Date,Description,Cost,Currency\n2026-01-05,Parking,5,EUR\n2026-01-06,Car wash,,€',
+])('a row with no cost keeps the currency that the file states (%#)', async (file) => {
+  expect(await preview(file)).toMatchObject({ vehicle: { costsSpent: spent(500, 'EUR') } });
+});
+
 test('each row that is left out or doubted is named with its line and reason', async () => {
   const { rows, problems } = await preview(
     [
