@@ -73,7 +73,9 @@ export function meaningOfHeader(header: string): HeaderMeaning | undefined {
   if (measure) {
     // Georgian shortens both litres and lari to ლ.
     if (/^(სულ)?თანხა$/.test(rest)) return 'total';
-    if (/[( ]ლ\.?\)?$/.test(header) && !header.includes('/') && !currency && MONEY.test(rest)) return 'price';
+    const mayBeLari = /[( ]ლ\.?\)?$/.test(header) && !header.includes('/') && !currency;
+    if (mayBeLari && MONEY.test(rest)) return 'price';
+    if (mayBeLari && meaning === 'total') return 'spending';
     if (currency ?? isHundredths ?? MONEY.test(rest)) return 'unitPrice';
     const namesFuel = rest === '' || fuelNamed(rest) !== undefined || categoryNamed(rest) === 'fuel';
     return namesFuel || meaning === 'quantity' || meaning === 'amount' || meaning === 'total' ? 'quantity' : undefined;

@@ -155,6 +155,7 @@ test.each([
     { fuelSpent: spent(12_400), servicesSpent: spent(10_000), costsSpent: spent(500) },
   ],
   ['loneSeparator', 'Date;Cost\n2026-01-05;1,250', 'decimal', { costsSpent: spent(125) }],
+  ['columns', 'თარიღი,აღწერა,ჯამი (ლ)\n2026-01-05,ნათურა,120', [], { fills: 0, costsSpent: spent(12_000) }],
   ['columns', 'Päivä;Määrä\n5.1.2026;40', [{ table: 0, column: 1, role: 'quantity' }], { litres: 40 }],
   ['columns', '2026-01-05,40\n2026-01-12,30', [{ table: 0, column: 1, role: 'quantity' }], { litres: 70 }],
   [
