@@ -5,6 +5,7 @@ import type { Zip } from './zip.ts';
 
 // The reader makes room for every cell up to the furthest one, however few of them are filled.
 const MOST_CELLS = 5_000_000;
+const EMPTY_ROW = /<row(?: [\w:]+="[\w.:]*"){0,20}\/>/g;
 
 export async function readWorkbook(path: string, zip: Zip): Promise<Sheet[]> {
   // Reading each part here also proves its stated size, which the workbook's reader takes on trust.
@@ -19,7 +20,13 @@ export async function readWorkbook(path: string, zip: Zip): Promise<Sheet[]> {
   }));
 }
 
+/** Empty rows below the last cell get no columns. LibreOffice often writes one as row 1,048,576. */
 function areaOf(xml: string): number {
+  const { columns, rows } = extentOf(xml.replace(EMPTY_ROW, ''));
+  return Math.max(columns * rows, extentOf(xml.match(EMPTY_ROW)?.join() ?? '').rows);
+}
+
+function extentOf(xml: string): { columns: number; rows: number } {
   let [columns, rows] = [1, 0];
   for (const [, letters = '', digits] of xml.matchAll(/\sr=["']([A-Z]{0,7})(\d+)["']/g)) {
     columns = Math.max(
@@ -28,7 +35,7 @@ function areaOf(xml: string): number {
     );
     rows = Math.max(rows, Number(digits));
   }
-  return columns * rows;
+  return { columns, rows };
 }
 
 function asText(value: unknown): string {

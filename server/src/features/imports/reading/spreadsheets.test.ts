@@ -256,6 +256,22 @@ test.each([
   expect(vehicles.map(({ name }) => name)).toEqual(names);
 });
 
+test("an empty row at a sheet's very end, as LibreOffice leaves one, does not make a workbook too long", async () => {
+  const row = (number, ...cells) =>
+    `<row r="${number}">${cells.map((text, column) => `<c r="${'AH'[column]}${number}" t="str"><v>${text}</v></c>`).join('')}</row>`;
+  const endingIn = (lastRow) =>
+    zipOf({
+      'xl/workbook.xml': '<workbook><sheets><sheet name="Sheet1" r:id="a"/></sheets></workbook>',
+      'xl/_rels/workbook.xml.rels':
+        '<Relationships><Relationship Id="a" Target="worksheets/sheet1.xml" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet"/></Relationships>',
+      'xl/worksheets/sheet1.xml': `<worksheet><sheetData>${row(1, 'Date', 'Litres')}${row(2, '2026-01-05', 40)}${lastRow}</sheetData></worksheet>`,
+    });
+  expect(await preview(await endingIn('<row r="1048576" customFormat="false" ht="12.8"/>'))).toMatchObject({
+    vehicle: { litres: 40 },
+  });
+  expect(await outcomeOf(previewOf(owner, await endingIn(row(1_048_576, 'End'))))).toBe('too_many_rows');
+});
+
 test.each([
   ['empty_file', () => ''],
   ['empty_file', () => 'Date,Litres\n'],
