@@ -184,6 +184,20 @@ test("one vehicle's archive brings its photo and documents, and keeps a reminder
   expect(idOf('active')).toBe(derivedId(idOf('done'), 'successor'));
 });
 
+test('an archive that a Mac has unpacked and packed again still brings its documents', async () => {
+  const owner = await server.signUp();
+  const path = 'files/1 Страховой პოლისი.pdf';
+  const archive = await zipOf({
+    'Garage/documents.csv': `Vehicle,Type,Title,Expires on,File kind,File,Vehicle ID\n2015 Kia Rio,other,,,pdf,${path},1`,
+    [`Garage/${path}`.normalize('NFD')]: pdf(),
+  });
+  // Clears each entry's flag that says its name is UTF-8.
+  for (let at = 0; (at = archive.indexOf('PK\x01\x02', at + 1)) > 0;) archive[at + 9] = 0;
+
+  await importOf(owner, archive);
+  expect(await garageOf(owner)).toMatchObject([{ documents: [{ fileKind: 'pdf' }] }]);
+});
+
 test('a document without its file is listed, and one that is no photo or PDF stops the whole import', async () => {
   const owner = await server.signUp();
   const csv =

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 import yauzl, { type Entry } from 'yauzl';
@@ -14,12 +15,18 @@ function broken(): never {
   throw importErrors.broken_archive();
 }
 
+const UTF8_FLAG = 0x800;
+
+// A Mac writes names in UTF-8 without saying so, and splits a letter such as й in two.
+const nameOf = ({ fileName, fileNameRaw, extraFields }: Entry): string =>
+  isUtf8(fileNameRaw) ? yauzl.getFileNameLowLevel(UTF8_FLAG, fileNameRaw, extraFields, false).normalize() : fileName;
+
 export async function openZip(path: string): Promise<Zip> {
   const zip = await yauzl.openPromise(path, { autoClose: false }).catch(broken);
   const entries = new Map<string, Entry>();
   try {
     if (zip.entryCount > IMPORT_LIMITS.rows) broken();
-    for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
+    for await (const entry of zip.eachEntry()) entries.set(nameOf(entry), entry);
   } catch {
     zip.close();
     broken();
