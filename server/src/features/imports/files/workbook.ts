@@ -5,6 +5,9 @@ import type { Zip } from './zip.ts';
 
 // The reader makes room for every cell up to the furthest one, however few of them are filled.
 const MOST_CELLS = 5_000_000;
+const ADDRESS = /\sr=["']([A-Z]{0,7})(\d+)["']/g;
+// However it is written, but not the namespace `xmlns:r`.
+const ANY_ADDRESS = /\br\s*=\s*["'](?![\w:./]*\/relationships["'])/;
 const EMPTY_ROW = /<row(?: [\w:]+="[\w.:]*"){0,20}\/>/g;
 
 export async function readWorkbook(path: string, zip: Zip): Promise<Sheet[]> {
@@ -22,13 +25,15 @@ export async function readWorkbook(path: string, zip: Zip): Promise<Sheet[]> {
 
 /** Empty rows below the last cell get no columns. LibreOffice often writes one as row 1,048,576. */
 function areaOf(xml: string): number {
+  // The reader would also follow an address that cannot be measured here, such as row `1e9`.
+  if (xml.includes('sheetData') && ANY_ADDRESS.test(xml.replace(ADDRESS, ' '))) throw importErrors.broken_archive();
   const { columns, rows } = extentOf(xml.replace(EMPTY_ROW, ''));
   return Math.max(columns * rows, extentOf(xml.match(EMPTY_ROW)?.join() ?? '').rows);
 }
 
 function extentOf(xml: string): { columns: number; rows: number } {
   let [columns, rows] = [1, 0];
-  for (const [, letters = '', digits] of xml.matchAll(/\sr=["']([A-Z]{0,7})(\d+)["']/g)) {
+  for (const [, letters = '', digits] of xml.matchAll(ADDRESS)) {
     columns = Math.max(
       columns,
       [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0),

@@ -270,6 +270,7 @@ test("an empty row at a sheet's very end, as LibreOffice leaves one, does not ma
     vehicle: { litres: 40 },
   });
   expect(await outcomeOf(previewOf(owner, await endingIn(row(1_048_576, 'End'))))).toBe('too_many_rows');
+  expect(await outcomeOf(previewOf(owner, await endingIn('<row r="1e3"/>')))).toBe('broken_archive');
 });
 
 test.each([
