@@ -40,7 +40,8 @@ const visit = z.object({
 
 /** A visit as its customer sees it. */
 const appointment = visit.extend({
-  provider: providerSummary,
+  /** One that is no longer listed has no page. */
+  provider: providerSummary.extend({ isListed: z.boolean() }),
   /** Null once the vehicle has left the customer's garage. */
   vehicleId: id.nullable(),
   canCancel: z.boolean(),

@@ -40,6 +40,7 @@ export async function appointmentsOf({ db, clock }: Platform, userId: string): P
     .limit(PAST_APPOINTMENTS_SHOWN)
     .execute();
   const providers = await selectSummaries(db)
+    .select('isListed')
     .where('id', '=', anyOf([...upcoming, ...past].map(({ providerId }) => providerId)))
     .execute();
   const vehicles = await vehiclesOf(db, userId);

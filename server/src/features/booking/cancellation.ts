@@ -33,6 +33,19 @@ export async function cancelOpenBookings(platform: Platform, trx: Transaction, v
   }
 }
 
+/** So that nobody drives to a place that has closed. Its past visits stay as they are. */
+export async function cancelAtRemovedListings(platform: Platform, trx: Transaction): Promise<void> {
+  const cancelled = await trx
+    .updateTable('appointments')
+    .set({ status: 'cancelled' })
+    .where('providerId', 'in', trx.selectFrom('providers').select('id').where('isListed', '=', false))
+    .where('status', 'in', OPEN_STATUSES)
+    .where('slotStart', '>', platform.clock.now().toISOString())
+    .returningAll()
+    .execute();
+  for (const visit of cancelled) await tellCustomer(platform, trx, visit);
+}
+
 /** Writes down what `statusAt` has already decided, which frees the bays, and tells whoever was waiting. */
 export async function closeLapsedVisits(platform: Platform, trx: Transaction, providerId?: string): Promise<void> {
   const now = platform.clock.now();

@@ -5,7 +5,7 @@ import { agendaOf } from './agenda.ts';
 import { answerVisit } from './answers.ts';
 import { appointmentsOf, rate } from './appointments.ts';
 import { book, slotsFor } from './booking.ts';
-import { cancelOwnVisit, closeLapsedVisits } from './cancellation.ts';
+import { cancelAtRemovedListings, cancelOwnVisit, closeLapsedVisits } from './cancellation.ts';
 
 export function registerBooking(api: Api, context: Context): void {
   api.handle(contracts.getSlots, ({ userId, params, query }) => slotsFor(context, userId, { ...params, ...query }));
@@ -29,7 +29,8 @@ export function registerBooking(api: Api, context: Context): void {
     answerVisit(context, userId, params.appointmentId, { status: 'completed', work: body }),
   );
 
-  context.jobs.every('*/5 * * * *', 'close-lapsed-visits', () =>
-    context.db.transaction().execute((trx) => closeLapsedVisits(context, trx)),
-  );
+  context.jobs.every('*/5 * * * *', 'close-lapsed-visits', async () => {
+    await context.db.transaction().execute((trx) => closeLapsedVisits(context, trx));
+    await context.db.transaction().execute((trx) => cancelAtRemovedListings(context, trx));
+  });
 }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { getMapArea, listNearbySpots } from '@garage/core/map/contracts';
+import { listRescuers } from '@garage/core/map/rescuers';
 import { DAY_MS } from '@garage/core/measures/time';
 import { createPin } from '@garage/core/pins/contracts';
 import { seededRandom } from '../../../../dev/random.ts';
 import { outcomeOf, serverForTests } from '../../../../test/support/jestServer.ts';
 import { placeProviders } from '../../../../test/support/placeProviders.ts';
+import { removeListing } from '../providers/listings.ts';
 
 const server = serverForTests();
 let user;
@@ -62,6 +64,18 @@ test('the map follows a provider that moves, changes its kind, or goes', async (
 
   await server.db.deleteFrom('providers').where('name', '=', 'Moves').execute();
   expect(await area()).toMatchObject({ spots: [{ name: 'Stays' }], clusters: [] });
+});
+
+test('a removed listing leaves SOS and the map at every zoom, to whoever took over its yard', async () => {
+  await placeProviders(server.db, [{ name: 'Closed', kind: 'towing', ...TBILISI }]);
+  const { id } = await server.db.selectFrom('providers').select('id').executeTakeFirstOrThrow();
+  await removeListing(server.db, id);
+  await placeProviders(server.db, [{ name: 'Successor', kind: 'towing', ...TBILISI }]);
+
+  for (const zoom of [6, 12, 18]) {
+    expect(await area(around(TBILISI, 0.001, zoom))).toMatchObject({ spots: [{ name: 'Successor' }], clusters: [] });
+  }
+  expect(namesOf(await user.call(listRescuers, { query: TBILISI }))).toEqual(['Successor']);
 });
 
 test('a pin leaves the map and the list when it expires, or when its author is blocked', async () => {

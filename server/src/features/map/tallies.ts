@@ -32,12 +32,13 @@ export function tallyRows(table: 'providers' | 'pins', condition: RawBuilder<boo
 export function tallyProviders(kind: ProviderKind, grid: Grid): RawBuilder<Tally> {
   const { level, first, last } = grid;
   const counted = COUNTED_LEVELS.find((candidate) => candidate >= level);
-  if (!counted) return tallyRows('providers', sql`kind = ${kind}`, grid);
+  const isShown = sql<boolean>`kind = ${kind} and is_listed`;
+  if (!counted) return tallyRows('providers', isShown, grid);
 
   const scale = 2 ** (counted - level);
   return sql`
     select *, case when count = 1 then (
-      select id::text from providers where kind = ${kind} order by place <-> earth_point(cell.lat, cell.lng) limit 1
+      select id::text from providers where ${isShown} order by place <-> earth_point(cell.lat, cell.lng) limit 1
     ) end as id
     from (
       select kind, sum(count) as count, sum(lat_sum) / sum(count) as lat, sum(lng_sum) / sum(count) as lng

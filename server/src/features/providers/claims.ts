@@ -8,7 +8,7 @@ import { spend } from '../../platform/caps.ts';
 import type { Database, Tables, Transaction } from '../../platform/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { notify } from '../notifications/notify.ts';
-import { derivedColumns } from './listings.ts';
+import { derivedColumns, lockListing } from './listings.ts';
 import { membersOf } from './members.ts';
 import { summaryOf } from './queries.ts';
 
@@ -24,7 +24,7 @@ export const subjectOf = async (db: Database, claim: Subject): Promise<ListingFi
 export const fileClaim = ({ db, clock }: Platform, userId: string, claim: ClaimFields & Subject): Promise<void> =>
   db.transaction().execute(async (trx) => {
     const { id, providerId, newListing } = claim;
-    await subjectOf(trx, claim);
+    if (providerId) await lockListing(trx, providerId);
     const isFiled = await trx
       .insertInto('listingClaims')
       .values({

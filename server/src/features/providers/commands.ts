@@ -67,7 +67,7 @@ export function addProviderCommands(commands: Commands): void {
   const listings = program.command('listings').description('tend the published listings');
   listings
     .command('remove')
-    .description('delete a listing that has no members and no visits')
+    .description('take a listing that has no members off the map, for good')
     .argument('<listing>', LISTING_ID, anId)
     .action(async (providerId: string) => {
       await run(({ db }) => removeListing(db, providerId));

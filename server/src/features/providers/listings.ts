@@ -8,9 +8,9 @@ import {
   type ProviderSummary,
 } from '@garage/core/providers/listing';
 import { searchText } from '@garage/core/providers/searchText';
-import { violates, type Database, type Transaction } from '../../platform/database.ts';
+import type { Database, Transaction } from '../../platform/database.ts';
 import { assertMember, membersOf } from './members.ts';
-import { selectSummaries } from './queries.ts';
+import { selectListed } from './queries.ts';
 
 type Described = Pick<ProviderSummary, 'name' | 'nameKa' | 'address' | 'hours'>;
 
@@ -23,9 +23,15 @@ export const derivedColumns = (
   search: [...new Set(searchText([name, nameKa, ...otherNames, address].join(' ')).split(' '))].join(' '),
 });
 
-/** Makes changes to a listing's catalog and diary take turns, until the transaction ends. */
+/** Makes changes to a listing take turns, until the transaction ends. Throws `not_found` unless it is listed. */
 export async function lockListing(trx: Transaction, providerId: string): Promise<void> {
-  await trx.selectFrom('providers').select('id').where('id', '=', providerId).forNoKeyUpdate().execute();
+  await trx
+    .selectFrom('providers')
+    .select('id')
+    .where('id', '=', providerId)
+    .where('isListed', '=', true)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => errors.not_found());
 }
 
 const catalogOf = (db: Database, providerId: string): Promise<CatalogItem[]> =>
@@ -38,7 +44,7 @@ const catalogOf = (db: Database, providerId: string): Promise<CatalogItem[]> =>
     .execute();
 
 export async function pageOf(db: Database, userId: string, providerId: string): Promise<ProviderPage> {
-  const provider = await selectSummaries(db)
+  const provider = await selectListed(db)
     .select(['bays', 'slotStepMin'])
     .where('id', '=', providerId)
     .executeTakeFirstOrThrow(() => errors.not_found());
@@ -48,7 +54,7 @@ export async function pageOf(db: Database, userId: string, providerId: string): 
 }
 
 export const listingsRunBy = (db: Database, userId: string): Promise<ProviderSummary[]> =>
-  selectSummaries(db)
+  selectListed(db)
     .where('id', 'in', db.selectFrom('providerMembers').select('providerId').where('userId', '=', userId))
     .orderBy('name')
     .execute();
@@ -87,16 +93,16 @@ export async function takeFromCatalog(db: Database, userId: string, providerId: 
   await db.deleteFrom('catalogItems').where('id', '=', itemId).where('providerId', '=', providerId).execute();
 }
 
-/** For a place that has closed. Drivers' past visits are theirs to keep, so a listing that has any stays. */
-export async function removeListing(db: Database, providerId: string): Promise<void> {
-  if ((await membersOf(db, providerId)).length > 0) throw new Error('That listing has members. Revoke them first.');
-  try {
-    await db
-      .deleteFrom('providers')
+/** For a place that has closed. Its row stays, for drivers' past visits and so that no import brings it back. */
+export const removeListing = (db: Database, providerId: string): Promise<void> =>
+  db.transaction().execute(async (trx) => {
+    await trx
+      .updateTable('providers')
+      .set({ isListed: false })
       .where('id', '=', providerId)
       .returning('id')
       .executeTakeFirstOrThrow(() => new Error('No listing has that id.'));
-  } catch (error) {
-    throw violates(error, 'appointments_provider_id_fkey') ? new Error('That listing has visits on record.') : error;
-  }
-}
+    // Claims first: this waits for one that is being approved, whose member then counts.
+    await trx.deleteFrom('listingClaims').where('providerId', '=', providerId).execute();
+    if ((await membersOf(trx, providerId)).length > 0) throw new Error('That listing has members. Revoke them first.');
+  });

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import * as booking from '@garage/core/booking/contracts';
 import { distanceBetween } from '@garage/core/measures/geo';
+import { getInbox } from '@garage/core/notifications/contracts';
 import * as contracts from '@garage/core/providers/contracts';
 import { PROVIDER_KINDS } from '@garage/core/providers/listing';
 import { importSampleProviders } from '../../../../dev/samples/providers.ts';
@@ -92,14 +94,42 @@ test('a proposed listing is not public, and its rejection says why', async () =>
   await expect(approveClaim(server.context, id)).rejects.toThrow('is waiting');
 });
 
-test('a listing can be removed, unless it has members or visits', async () => {
-  server.clock.set('2027-03-01T05:00:00Z');
-  const [visited, unvisited] = [await openWorkshop(server), await openWorkshop(server)];
-  await (await newCustomer(server)).book(visited, '2027-03-01T08:00:00Z');
-  await expect(removeListing(server.db, unvisited.providerId)).rejects.toThrow('has members');
+test('a listing with no members can be removed, and is then neither found nor claimed', async () => {
+  const { member, providerId } = await openWorkshop(server, { name: 'Shuttered Motors' });
+  const params = { providerId };
+  const claim = () => driver.call(contracts.claimListing, { params, body: { id: randomUUID(), evidence: 'Mine' } });
+  await claim();
+  await expect(removeListing(server.db, providerId)).rejects.toThrow('has members');
+  expect(await search('shuttered')).toEqual(['Shuttered Motors']);
 
-  for (const { member, providerId } of [visited, unvisited]) await removeMember(server.db, member.id, providerId);
-  await expect(removeListing(server.db, visited.providerId)).rejects.toThrow('has visits');
-  await removeListing(server.db, unvisited.providerId);
-  expect(await outcomeOf(visited.member.call(contracts.getProvider, { params: unvisited }))).toBe('not_found');
+  await removeMember(server.db, member.id, providerId);
+  await removeListing(server.db, providerId);
+  expect(await search('shuttered')).toEqual([]);
+  expect(await outcomeOf(driver.call(contracts.getProvider, { params }))).toBe('not_found');
+  expect(await outcomeOf(claim())).toBe('not_found');
+  expect((await driver.call(contracts.getMyBusiness)).claims).toEqual([]);
+});
+
+test("a removed listing's past visits stay, and its coming ones are cancelled", async () => {
+  server.clock.set('2027-03-01T05:00:00Z');
+  const [closed, rival, customer] = [await openWorkshop(server), await openWorkshop(server), await newCustomer(server)];
+  const { member, providerId } = closed;
+  const visits = [
+    await customer.book(closed, '2027-03-01T08:00:00Z'),
+    await customer.book(closed, '2027-03-09T08:00:00Z'),
+  ];
+  await customer.book(rival, '2027-03-10T08:00:00Z');
+  for (const params of visits) await member.call(booking.confirmVisit, { params });
+  server.clock.set('2027-03-02T05:00:00Z');
+  const work = { title: 'Oil', odometerKm: 81_000, costMinor: 9000, currency: 'GEL', notes: '' };
+  await member.call(booking.completeVisit, { params: visits[0], body: work });
+
+  await removeMember(server.db, member.id, providerId);
+  await removeListing(server.db, providerId);
+  await server.context.jobs.run('close-lapsed-visits');
+  expect(await customer.call(booking.getAppointments)).toMatchObject({
+    upcoming: [{ provider: { id: rival.providerId, isListed: true } }],
+    past: [{ status: 'cancelled' }, { status: 'completed', provider: { name: LISTING.name, isListed: false } }],
+  });
+  expect((await customer.call(getInbox))[0].title).toBe('A visit was cancelled');
 });

@@ -18,14 +18,18 @@ const isBookable = sql<boolean>`(
   and exists (select from catalog_items where provider_id = providers.id offset 0)
 )`;
 
+/** Removed listings too, for the visits that name them. */
 export const selectSummaries = (db: Database): SelectQueryBuilder<Tables, 'providers', ProviderSummary> =>
   db
     .selectFrom('providers')
     .select(['id', 'source', 'kind', 'name', 'nameKa', 'address', 'phone', 'lat', 'lng', 'hours'])
     .select(['rating', 'ratingCount', isBookable.as('isBookable')]);
 
+export const selectListed = (db: Database): SelectQueryBuilder<Tables, 'providers', ProviderSummary> =>
+  selectSummaries(db).where('isListed', '=', true);
+
 export const selectNearest = (db: Database, from: Position): SelectQueryBuilder<Tables, 'providers', NearbyProvider> =>
-  selectSummaries(db).select(metresFrom(from).as('distanceM')).orderBy(nearestTo(from));
+  selectListed(db).select(metresFrom(from).as('distanceM')).orderBy(nearestTo(from));
 
 export const summaryOf = (db: Database, providerId: string): Promise<ProviderSummary> =>
   selectSummaries(db)

@@ -20,6 +20,8 @@ declare module '../../platform/database.ts' {
       /** Its names and address, as `searchText` writes them. */
       search: string;
       brandKey: Generated<string>;
+      /** False once an operator has removed it. */
+      isListed: Generated<boolean>;
       bays: Generated<number>;
       slotStepMin: Generated<ListingFields['slotStepMin']>;
       ratingSum: Generated<number>;

@@ -29,8 +29,8 @@ export function AppointmentCard({
       <ListRow
         icon={KIND_ICONS[provider.kind]}
         title={providerName(provider)}
-        subtitle={provider.address}
-        href={`/providers/${provider.id}`}
+        subtitle={provider.isListed ? provider.address : t`No longer listed`}
+        href={provider.isListed ? `/providers/${provider.id}` : undefined}
       />
       <Stack style={styles.body}>
         <Stack gap="xs">

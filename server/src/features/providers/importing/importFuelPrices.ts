@@ -47,7 +47,12 @@ const unknownTarget = ({ station, brand }: PriceRow): string =>
     : 'Names neither a brand nor a station';
 
 async function loadTargets(trx: Transaction): Promise<(row: PriceRow) => Target | undefined> {
-  const stations = await trx.selectFrom('providers').select(['id', 'brandKey']).where('kind', '=', 'fuel').execute();
+  const stations = await trx
+    .selectFrom('providers')
+    .select(['id', 'brandKey'])
+    .where('kind', '=', 'fuel')
+    .where('isListed', '=', true)
+    .execute();
   const ids = new Set(stations.map(({ id }) => id));
   const brands = new Set(stations.map(({ brandKey }) => brandKey).filter(Boolean));
   return ({ station, brand }) => {

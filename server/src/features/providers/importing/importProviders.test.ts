@@ -6,6 +6,7 @@ import { claimListing } from '@garage/core/providers/contracts';
 import { admin } from '../../../../../test/support/admin.ts';
 import { serverForTests } from '../../../../../test/support/jestServer.ts';
 import { approveClaim } from '../claims.ts';
+import { removeListing } from '../listings.ts';
 import { importedId } from './entry.ts';
 import { importProviders } from './importProviders.ts';
 
@@ -89,6 +90,13 @@ test('importing again refreshes a listing, until it is claimed', async () => {
   });
   expect(await stored()).toMatchObject([{ name: 'Second name' }]);
   expect(await services()).toEqual([{ name: 'Oil', priceFromMinor: 8050 }]);
+});
+
+test('importing again does not bring back a listing that was removed', async () => {
+  await load([SHOP]);
+  await removeListing(server.db, importedId('a'));
+  expect(await load([SHOP])).toEqual({ counts: {}, skipped: [{ row: 'a', reason: 'Removed by an operator' }] });
+  expect(await stored()).toMatchObject([{ isListed: false }]);
 });
 
 test('each bad entry is skipped with its reason', async () => {

@@ -16,7 +16,7 @@ const REFRESHED = ['source', 'kind', 'name', 'nameKa', 'address', 'phone', 'lat'
 
 type Listing = [id: string, entry: ProviderEntry];
 
-/** Adds and refreshes listings. Those that have members are theirs to keep, and stay as they are. */
+/** Adds and refreshes listings. Those that have members are theirs to keep, and those that were removed stay so. */
 export function importProviders(
   db: Database,
   content: string,
@@ -24,17 +24,24 @@ export function importProviders(
 ): Promise<ImportReport> {
   const { entries, skipped, source } = readProviderFile(content);
   return atomically(db, options, async (trx) => {
+    const removed = await removedIds(trx);
     const imported: Listing[] = [];
     for (const chunk of inChunksOf(ROWS_PER_INSERT, [...entries])) {
       const written = await writeUnclaimed(trx, chunk, options.areSamples ? 'sample' : source);
       for (const [id, entry] of chunk) {
         if (written.has(id)) imported.push([id, entry]);
+        else if (removed.has(id)) skipped.push({ row: entry.id, reason: 'Removed by an operator' });
         else skipped.push({ row: entry.id, reason: 'Claimed, so its members keep it up to date' });
       }
     }
     await replaceCatalogs(trx, imported);
     return { counts: countBy(imported, ([, { kind }]) => kind), skipped };
   });
+}
+
+async function removedIds(trx: Transaction): Promise<Set<string>> {
+  const removed = await trx.selectFrom('providers').select('id').where('isListed', '=', false).execute();
+  return new Set(removed.map(({ id }) => id));
 }
 
 async function writeUnclaimed(trx: Transaction, listings: Listing[], source: ProviderSource): Promise<Set<string>> {
@@ -50,6 +57,7 @@ async function writeUnclaimed(trx: Transaction, listings: Listing[], source: Pro
       conflict
         .column('id')
         .doUpdateSet(Object.fromEntries(REFRESHED.map((column) => [column, sql.ref(`excluded.${column}`)])))
+        .where('providers.isListed', '=', true)
         .where(sql<boolean>`not exists (select from provider_members where provider_id = providers.id)`),
     )
     .returning('id')
