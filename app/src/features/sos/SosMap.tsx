@@ -7,7 +7,7 @@ import { lastAreaOrCountry, ZOOMS } from '../../platform/map/areas';
 import { MapView } from '../../platform/map/MapView';
 import type { Camera } from '../../platform/map/types';
 import { radius, themed, useColors, useIsDesktop } from '../../ui/theme';
-import { KIND_ICONS, providerName } from '../providers/kinds';
+import { providerMarker } from '../providers/providerMarker';
 import { searchArea } from './kept';
 import { RescuerRow } from './RescuerList';
 
@@ -44,11 +44,7 @@ export function SosMap({ rescuers, here }: Props): ReactNode {
           here={here}
           onPress={() => setSelectedId(null)}
           markers={rescuers.map((rescuer) => ({
-            id: rescuer.id,
-            lat: rescuer.lat,
-            lng: rescuer.lng,
-            label: providerName(rescuer),
-            icon: KIND_ICONS[rescuer.kind],
+            ...providerMarker(rescuer),
             color: danger,
             selected: rescuer === selected,
             onPress: () => setSelectedId(rescuer.id),

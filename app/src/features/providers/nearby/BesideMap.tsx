@@ -7,7 +7,7 @@ import { useCanDrawMap } from '../../../platform/map/availability';
 import { MapView } from '../../../platform/map/MapView';
 import { radius, space, useIsDesktop } from '../../../ui/theme';
 import { hrefWith, useBookingWish } from '../bookingWish';
-import { KIND_ICONS, providerName } from '../kinds';
+import { providerMarker } from '../providerMarker';
 import { OsmCredit } from '../sources';
 import type { Origin } from './useOrigin';
 
@@ -38,11 +38,7 @@ export function BesideMap({ origin: { position, town }, providers = [], children
               camera={{ fit: [position, ...providers.slice(0, FITTED)] }}
               here={town ? null : position}
               markers={providers.map((provider) => ({
-                id: provider.id,
-                lat: provider.lat,
-                lng: provider.lng,
-                label: providerName(provider),
-                icon: KIND_ICONS[provider.kind],
+                ...providerMarker(provider),
                 onPress: () => router.navigate(hrefWith(`/providers/${provider.id}`, wish)),
               }))}
             />
