@@ -21,4 +21,6 @@ test('what is typed so far matches the whole name', () => {
 test('a chain is the same in either alphabet, and differs from others', () => {
   expect(new Set(['WISSOL', 'ვისოლი', 'ვისოლ'].map(brandKeyOf)).size).toBe(1);
   expect(brandKeyOf('Rompetrol')).not.toBe(brandKeyOf('Ekopetrol'));
+  expect(brandKeyOf('LuxOil')).not.toBe(brandKeyOf('Lukoil'));
+  expect(brandKeyOf('LuxOil')).toBe(brandKeyOf('ლუქს ოილი'));
 });

@@ -35,4 +35,6 @@ export function searchText(text: string): string {
 }
 
 /** What a chain's stations and prices are matched by. Georgian adds an -i to names: ვისოლი is Wissol. */
-export const brandKeyOf = (brand: string): string => searchText(brand).replace(/ |\Bi$/g, '');
+export const brandKeyOf = (brand: string): string =>
+  // On a sign, x is not the kh that search takes it for: LuxOil is not Lukoil.
+  searchText(brand.replace(/x/gi, 'ks')).replace(/ |\Bi$/g, '');
