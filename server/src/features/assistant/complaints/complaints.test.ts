@@ -133,6 +133,13 @@ describe('looking up a symptom', () => {
     });
   });
 
+  test('a hybrid also gets the complaints that are filed under its hybrid name', async () => {
+    await load([row(9, 'It stalls.', { model: 'CAMRY' }), row(10, 'It stalls.', { model: 'CAMRY HYBRID' })].join('\n'));
+    const camry = { ...PRIUS, model: 'Camry' };
+    expect(await lookUp('stall', { ...camry, fuelType: 'hybrid' })).toMatchObject({ total: 2 });
+    expect(await lookUp('stall', { ...camry, fuelType: 'petrol' })).toMatchObject({ total: 1 });
+  });
+
   test('spellings of one car count together, and an unknown car has no data', async () => {
     expect(await lookUp('sunroof', { make: 'Mercedes', model: 'C-Class', year: 2010 })).toMatchObject({ total: 2 });
     expect(await lookUp('sunroof', { make: 'ლადა', model: 'ნივა', year: 2010 })).toMatchObject({ total: 0 });

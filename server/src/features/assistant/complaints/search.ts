@@ -4,7 +4,7 @@ import type { Complaint, KnownComplaints } from '@garage/core/assistant/complain
 import { vehicleName, type Vehicle } from '@garage/core/garage/tables';
 import type { Database } from '../../../platform/database.ts';
 
-type Car = Pick<Vehicle, 'make' | 'model' | 'year'>;
+type Car = Pick<Vehicle, 'make' | 'model' | 'year' | 'fuelType'>;
 type Condition = RawBuilder<boolean>;
 
 const SHOWN = 5;
@@ -43,12 +43,16 @@ export async function complaintsAbout(db: Database, car: Car, symptom: string): 
   };
 }
 
-async function conditionFor(db: Database, { make, model, year }: Car): Promise<Condition> {
+async function conditionFor(db: Database, { make, model, year, fuelType }: Car): Promise<Condition> {
   const makeKey = makeKeyOf(make);
-  const wanted = modelKeyOf(makeKey, model);
+  // The garage has a Camry whose fuel is hybrid. NHTSA files it under either name.
+  const names = fuelType === 'hybrid' ? [model, `${model} Hybrid`] : [model];
+  const wanted = names.map((name) => modelKeyOf(makeKey, name));
   const isOfMakeAndYear = sql<boolean>`make_key = ${makeKey} and year = ${year}`;
   const models = await db.selectFrom('complaints').select('modelKey').distinct().where(isOfMakeAndYear).execute();
-  const keys = models.map(({ modelKey }) => modelKey).filter((key) => isSameModel(makeKey, key, wanted));
+  const keys = models
+    .map(({ modelKey }) => modelKey)
+    .filter((key) => wanted.some((own) => isSameModel(makeKey, key, own)));
   return sql`${isOfMakeAndYear} and model_key = any(${keys})`;
 }
 
