@@ -1,7 +1,8 @@
+import { localDayOf, weekdayOf } from '@garage/core/measures/localTime';
 import { importSampleProviders } from '../../dev/samples/providers.ts';
 import { approveClaim } from '../../server/src/features/providers/claims.ts';
 import { importProviders } from '../../server/src/features/providers/importing/importProviders.ts';
-import { TBILISI } from '../support/workshop.ts';
+import { LISTING, openWorkshop, TBILISI } from '../support/workshop.ts';
 import { button, fill, link, save, stat, text } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -67,4 +68,11 @@ test('a business is claimed or created, approved, and then run from the app', as
   for (const shown of ['Tsereteli Avenue', '09:00–14:30', '1 h 30 min', /from 350\.50/]) {
     await expect(text(page, shown)).toBeVisible();
   }
+});
+
+test('a closing time that is days away names its day', async ({ server, open }) => {
+  const dayOff = (weekdayOf(localDayOf(new Date())) + 3) % 7;
+  const { member, providerId } = await openWorkshop(server, { hours: LISTING.hours.with(dayOff, []) });
+  const page = await open(member, { path: `/providers/${providerId}` });
+  await expect(text(page, /Open now, until [A-Z][a-z]{2} 00:00/)).toBeVisible();
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { openingAt, type WeeklyHours } from '@garage/core/providers/hours';
 import type { ProviderSummary } from '@garage/core/providers/listing';
 import { localDayOf, localTimeOf } from '@garage/core/measures/localTime';
+import { DAY_MS } from '@garage/core/measures/time';
 import { format } from '../../ui/format';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -53,8 +54,9 @@ function Opening({ hours }: { hours: WeeklyHours }): ReactNode {
 function openingText({ isOpen, until }: ReturnType<typeof openingAt>, now: Date): string {
   if (!until) return isOpen ? t`Open now, 24 hours` : t`Closed`;
   const time = localTimeOf(until);
+  const weekday = dayText(localDayOf(until), 'EEE');
+  if (isOpen && Date.parse(until) - now.getTime() > DAY_MS) return t`Open now, until ${weekday} ${time}`;
   if (isOpen) return t`Open now, until ${time}`;
   if (localDayOf(until) === localDayOf(now)) return t`Closed, opens at ${time}`;
-  const weekday = dayText(localDayOf(until), 'EEE');
   return t`Closed, opens ${weekday} ${time}`;
 }
