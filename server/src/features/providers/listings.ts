@@ -59,6 +59,13 @@ export const listingsRunBy = (db: Database, userId: string): Promise<ProviderSum
     .orderBy('name')
     .execute();
 
+/** The brand and further names that an import gave a listing. Only `search` holds them, and no form shows them. */
+async function otherNamesOf(db: Database, providerId: string): Promise<string[]> {
+  const listing = await db.selectFrom('providers').selectAll().where('id', '=', providerId).executeTakeFirstOrThrow();
+  const ownWords = derivedColumns(listing).search.split(' ');
+  return listing.search.split(' ').filter((word) => !ownWords.includes(word));
+}
+
 export async function editListing(
   db: Database,
   userId: string,
@@ -68,7 +75,7 @@ export async function editListing(
   await assertMember(db, userId, providerId);
   await db
     .updateTable('providers')
-    .set({ ...fields, ...derivedColumns(fields) })
+    .set({ ...fields, ...derivedColumns(fields, await otherNamesOf(db, providerId)) })
     .where('id', '=', providerId)
     .execute();
 }

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { claimListing } from '@garage/core/providers/contracts';
+import { claimListing, updateListing } from '@garage/core/providers/contracts';
 import { admin } from '../../../../../test/support/admin.ts';
 import { serverForTests } from '../../../../../test/support/jestServer.ts';
+import { LISTING } from '../../../../../test/support/workshop.ts';
 import { approveClaim } from '../claims.ts';
 import { removeListing } from '../listings.ts';
+import { searchProviders } from '../queries.ts';
 import { importedId } from './entry.ts';
 import { importProviders } from './importProviders.ts';
 
@@ -97,6 +99,17 @@ test('importing again does not bring back a listing that was removed', async () 
   await removeListing(server.db, importedId('a'));
   expect(await load([SHOP])).toEqual({ counts: {}, skipped: [{ row: 'a', reason: 'Removed by an operator' }] });
   expect(await stored()).toMatchObject([{ isListed: false }]);
+});
+
+test("a member's edit keeps the brand and other names that a listing is found by", async () => {
+  await load([{ ...SHOP, address: 'Old Street', brand: 'Navtol', otherNames: ['Мастерская'] }]);
+  const [member, providerId] = [await server.signUp(), importedId('a')];
+  await server.db.insertInto('providerMembers').values({ providerId, userId: member.id }).execute();
+  await member.call(updateListing, { params: { providerId }, body: { ...LISTING, address: 'New Street' } });
+
+  const isFoundBy = async (typed) => (await searchProviders(server.db, SHOP, typed, 1)).length > 0;
+  expect(await isFoundBy('navtol мастерская didube new street')).toBe(true);
+  expect([await isFoundBy('first'), await isFoundBy('old')]).toEqual([false, false]);
 });
 
 test('each bad entry is skipped with its reason', async () => {
