@@ -13,7 +13,7 @@ const providerSource = z.enum(['osm', 'file', 'user', 'sample']);
 export type ProviderSource = z.infer<typeof providerSource>;
 
 /** Empty, or digits with the usual punctuation. */
-export const phoneNumber = text(TEXT_LIMITS.short).regex(/^(\+?([ ().-]*\d){3,15})?$/, 'bad_phone');
+export const phoneNumber = text(TEXT_LIMITS.short).regex(/^((\(?\+)?([ ().-]*\d){3,15})?$/, 'bad_phone');
 
 /** What a list, a pin's sheet or SOS shows of a provider. Text that is not known is empty. */
 export const providerSummary = z.object({

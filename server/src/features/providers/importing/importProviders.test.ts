@@ -112,6 +112,11 @@ test("a member's edit keeps the brand and other names that a listing is found by
   expect([await isFoundBy('first'), await isFoundBy('old')]).toEqual([false, false]);
 });
 
+test('a phone number may have its country code in brackets', async () => {
+  await load([{ ...SHOP, phone: '(+44 20) 7946 0001' }]);
+  expect(await stored()).toMatchObject([{ phone: '(+44 20) 7946 0001' }]);
+});
+
 test('each bad entry is skipped with its reason', async () => {
   const { counts, skipped } = await load([
     SHOP,
