@@ -71,6 +71,30 @@ test('notices with one key share an inbox entry, which only its owner can mark r
   expect(await user.call(getInbox)).toMatchObject([{ title: 'Second', read: false }]);
 });
 
+test('notices that replace each other before the push goes out are pushed once', async () => {
+  const user = await userWithPhone();
+  await server.db.transaction().execute(async (trx) => {
+    await tell(user, 'First', { collapseKey: 'room' }, trx);
+    server.clock.advance(1000);
+    await tell(user, 'Second', { collapseKey: 'room' }, trx);
+  });
+
+  expect(await received(user)).toEqual({ inbox: ['Second'], pushed: ['Second'] });
+});
+
+test('a push that was held up is dropped once its notice is read, or its time is over', async () => {
+  const user = await userWithPhone();
+  await server.db.transaction().execute(async (trx) => {
+    await tell(user, 'Read', {}, trx);
+    await trx.updateTable('notifications').set({ read: true }).where('userId', '=', user.id).execute();
+    await tell(user, 'Over', { ttlSeconds: 60 }, trx);
+    await tell(user, 'Still news', { ttlSeconds: 3600 }, trx);
+    server.clock.advance(60_000);
+  });
+
+  expect((await received(user)).pushed).toEqual(['Still news']);
+});
+
 test('signing out stops pushes to that phone', async () => {
   const user = await userWithPhone();
   await user.call(signOut);

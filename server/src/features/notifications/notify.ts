@@ -25,7 +25,8 @@ export interface Notice {
 export async function notify({ jobs, clock }: Platform, trx: Database, notice: Notice): Promise<void> {
   // Null, so that a notice does not inherit the actor of the one that it replaces.
   const { topic, route, actorId = null, collapseKey, ttlSeconds } = notice;
-  const shared = { topic, route, actorId, collapseKey, createdAt: clock.now().toISOString() };
+  const createdAt = clock.now().toISOString();
+  const shared = { topic, route, actorId, collapseKey, createdAt };
 
   for (const userIds of inChunksOf(1000, notice.to.toSorted())) {
     const recipients = await trx
@@ -50,6 +51,6 @@ export async function notify({ jobs, clock }: Platform, trx: Database, notice: N
       )
       .returning('id')
       .execute();
-    await jobs.enqueue(trx, sendPushes, { notificationIds: entries.map(({ id }) => id), ttlSeconds });
+    await jobs.enqueue(trx, sendPushes, { notificationIds: entries.map(({ id }) => id), createdAt, ttlSeconds });
   }
 }

@@ -1,8 +1,11 @@
+import { instantAfter, type Instant } from '@garage/core/measures/time';
 import type { Context } from '../../platform/context.ts';
 import type { Task } from '../../platform/jobs.ts';
 import type { PushOutcome, PushReceipt } from '../../ports/notifier.ts';
 
-export const sendPushes: Task<{ notificationIds: string[]; ttlSeconds?: number }> = { name: 'send-pushes' };
+export const sendPushes: Task<{ notificationIds: string[]; createdAt: Instant; ttlSeconds?: number }> = {
+  name: 'send-pushes',
+};
 const checkReceipts: Task<PushReceipt[]> = { name: 'check-push-receipts' };
 
 const RECEIPT_DELAY_SECONDS = 15 * 60;
@@ -15,8 +18,9 @@ export function handlePushJobs({ db, jobs, notifier, clock, log }: Context): voi
     if (deadTokens.length > 0) await db.deleteFrom('pushTokens').where('token', 'in', deadTokens).execute();
   }
 
-  jobs.handle(sendPushes, async ({ notificationIds, ttlSeconds }) => {
-    if (!notifier) return;
+  jobs.handle(sendPushes, async ({ notificationIds, createdAt, ttlSeconds }) => {
+    const now = clock.now().toISOString();
+    if (!notifier || (ttlSeconds && now >= instantAfter(createdAt, ttlSeconds * 1000))) return;
     const wanted = await db
       .selectFrom('notifications as n')
       .innerJoin('sessions', 'sessions.userId', 'n.userId')
@@ -26,8 +30,11 @@ export function handlePushJobs({ db, jobs, notifier, clock, log }: Context): voi
       )
       .select(['token', 'title', 'body', 'route'])
       .where('n.id', 'in', notificationIds)
+      // A notice that has replaced this one has a job of its own.
+      .where('n.createdAt', '=', createdAt)
+      .where('n.read', '=', false)
       .where('muted.userId', 'is', null)
-      .where('sessions.expiresAt', '>', clock.now().toISOString())
+      .where('sessions.expiresAt', '>', now)
       .execute();
     if (wanted.length === 0) return;
 
