@@ -35,7 +35,8 @@ function connect(): void {
 
   const opened = new WebSocket(serverUrl.replace(/^http/, 'ws') + SOCKET_PATH);
   socket = opened;
-  opened.onopen = () => opened.send(JSON.stringify({ type: 'hello', token }));
+  // On Android, closing does nothing to a socket that is still connecting.
+  opened.onopen = () => (socket === opened ? opened.send(JSON.stringify({ type: 'hello', token })) : opened.close());
   opened.onmessage = ({ data }) => {
     if (socket !== opened) return;
     failures = 0;
