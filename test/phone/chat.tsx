@@ -8,12 +8,14 @@ test('a driver opens an unread chat, answers with words and a location, and gets
   const [driver, friend] = [await signUp(), await signUp()];
   const roomId = await addDirectChat(friend, driver);
   await say(friend, roomId, 'Where are you?');
+  phone.notificationsAllowed = null;
   await launch(driver, '/community');
   await screen.findAllByLabelText('1 unread message');
   await tap(/Where are you/);
 
   await type({ Message: 'At the pump' });
   await tap('Send');
+  await waitFor(() => expect(phone.notificationsAllowed).toBe(true));
   await tap('Share your location');
   await screen.findByText(/Accurate to/);
   await tap('Send location');

@@ -36,14 +36,20 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 jest.mock('expo-notifications', () => {
-  const permission = async () => ({ granted: mockPhone.notificationsAllowed, canAskAgain: false });
+  const permission = async () => ({
+    granted: mockPhone.notificationsAllowed === true,
+    canAskAgain: mockPhone.notificationsAllowed === null,
+  });
   const nothing = async () => undefined;
   return {
     AndroidImportance: {},
     PermissionStatus: { DENIED: 'denied' },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     getPermissionsAsync: permission,
-    requestPermissionsAsync: permission,
+    requestPermissionsAsync() {
+      mockPhone.notificationsAllowed ??= true;
+      return permission();
+    },
     scheduleNotificationAsync: async (request) => mockPhone.scheduled.push(request),
     cancelAllScheduledNotificationsAsync: async () => mockPhone.scheduled.splice(0),
     getLastNotificationResponse: () =>

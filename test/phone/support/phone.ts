@@ -3,6 +3,7 @@ export const phone = {
   keychain: new Map(),
   files: new Map(),
   databases: {},
+  /** Null until the user is asked, who then allows. */
   notificationsAllowed: true,
   /** Android's notification channels. */
   channels: new Set(),

@@ -12,6 +12,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { radius, space, themed, useColors, useIsDesktop } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { offerNotifications, useNotificationPermission } from '../notifications/device';
 import { sendText } from './outbox';
 import { ShareLocationDialog } from './ShareLocationDialog';
 
@@ -27,6 +28,8 @@ export function Composer({ roomId }: { roomId: string }): ReactNode {
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isSharing, setIsSharing] = useState(false);
+  const permission = useNotificationPermission();
+  const hasOfferedAlerts = useRef(false);
   const draft = useDrafts((drafts) => drafts[roomId] ?? '');
   const { length } = draft.trim();
   const limit = MAX_MESSAGE_LENGTH;
@@ -37,6 +40,8 @@ export function Composer({ roomId }: { roomId: string }): ReactNode {
     void sendText(roomId, draft.trim());
     useDrafts.setState({ [roomId]: undefined });
     input.current?.focus();
+    if (permission === 'undetermined' && !hasOfferedAlerts.current) void offerNotifications();
+    hasOfferedAlerts.current = true;
   }
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
