@@ -45,19 +45,24 @@ export async function remindGuests(platform: Platform): Promise<void> {
   }
 }
 
-/** Does nothing for a community pin, or for an event that is over. */
-export async function tellGuestsOfCancellation(platform: Platform, trx: Transaction, pinId: string): Promise<void> {
-  const pin = await livePins(trx, platform.clock.now()).where('pins.id', '=', pinId).executeTakeFirst();
-  if (!pin) return;
+/** Those who hear of a cancellation. */
+export async function guestsToTell(trx: Transaction, pinId: string, hostId: string): Promise<string[]> {
   const guests = await trx
     .selectFrom('rsvps')
     .select('userId')
     .where('pinId', '=', pinId)
-    .where('userId', '<>', pin.author.id)
-    .where(notBlocked(pin.author.id, sql.ref('rsvps.userId')))
+    .where('userId', '<>', hostId)
+    .where(notBlocked(hostId, sql.ref('rsvps.userId')))
     .execute();
+  return guests.map(({ userId }) => userId);
+}
+
+/** Does nothing for a community pin, or for an event that is over. */
+export async function tellGuestsOfCancellation(platform: Platform, trx: Transaction, pinId: string): Promise<void> {
+  const pin = await livePins(trx, platform.clock.now()).where('pins.id', '=', pinId).executeTakeFirst();
+  if (!pin) return;
   await notify(platform, trx, {
-    to: guests.map(({ userId }) => userId),
+    to: await guestsToTell(trx, pinId, pin.author.id),
     topic: 'events',
     route: '/community?tab=events',
     actorId: pin.author.id,

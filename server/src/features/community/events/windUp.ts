@@ -1,12 +1,12 @@
-import { sql, type NotNull } from 'kysely';
+import type { NotNull } from 'kysely';
 import { localDayOf } from '@garage/core/measures/localTime';
 import type { Instant } from '@garage/core/measures/time';
 import type { Transaction } from '../../../platform/database.ts';
 import type { Platform } from '../../../platform/platform.ts';
 import type { WindUp } from '../../account/deletion.ts';
 import { notify } from '../../notifications/notify.ts';
-import { notBlocked } from '../../people/blocks.ts';
 import { removePin } from '../../pins/pins.ts';
+import { guestsToTell } from './notices.ts';
 
 interface HostedEvent {
   id: string;
@@ -35,16 +35,9 @@ async function tellGuests(
   trx: Transaction,
   { id, authorId, startsAt }: HostedEvent,
 ): Promise<void> {
-  const guests = await trx
-    .selectFrom('rsvps')
-    .select('userId')
-    .where('pinId', '=', id)
-    .where('userId', '<>', authorId)
-    .where(notBlocked(authorId, sql.ref('rsvps.userId')))
-    .execute();
   const start = new Date(localDayOf(startsAt));
   await notify(platform, trx, {
-    to: guests.map(({ userId }) => userId),
+    to: await guestsToTell(trx, id, authorId),
     topic: 'events',
     route: '/community?tab=events',
     compose(i18n) {
