@@ -140,7 +140,8 @@ export async function createWorld(server, seed) {
       (device) =>
         inBackground(device, () => device.sync().catch((error) => hasCode(error, 'offline') || Promise.reject(error))),
     ],
-    wait: [20, () => sleep(15)],
+    // Until something ends and not for a set time, so that a slow machine lives through as much as a fast one.
+    wait: [20, () => running.size > 0 && Promise.race(running.values())],
     restart: [3, async (device) => (await running.get(device), device.restart())],
     useAnothersIds: [
       2,
