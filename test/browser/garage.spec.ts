@@ -66,6 +66,13 @@ test('a fill-up from the garage takes four taps besides its digits, and no scrol
     .toMatchObject([{ odometerKm: 10_500, quantity: 40, costMinor: 15_000, fullTank: true }]);
 });
 
+test('a date reads with its month in words, whichever order the browser types it in', async ({ server, open }) => {
+  const owner = await server.signUp();
+  const page = await open(owner, { path: `/vehicles/${await addVehicle(owner)}/fuel/new` });
+  await fill(page, { Date: '2026-01-08', Litres: '40' });
+  await expect(text(page, '8 Jan 2026')).toBeVisible();
+});
+
 test('acceptance 3: a fill-up below the odometer is rejected, and what was typed stays', async ({ server, open }) => {
   const page = await open(await server.signUp());
   await link(page, 'Add vehicle').click();

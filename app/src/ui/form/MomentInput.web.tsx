@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { fontFamily } from '../Text';
+import { format } from '../format';
+import { fontFamily, Text } from '../Text';
 import { useColors } from '../theme';
 import { useInputStyles } from './FieldFrame';
 import type { MomentInputProps } from './MomentInput';
@@ -17,10 +18,15 @@ const BARE_INPUT = {
   fontSize: 16,
 };
 
+const NO_INK = { WebkitTextFillColor: 'transparent' };
+const OVER_INPUT = { position: 'absolute', pointerEvents: 'none' } as const;
+
 export function MomentInput({ mode, label, value, onChange, error }: MomentInputProps): ReactNode {
   const styles = useInputStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  // A browser spells the value in its own language, and an American one shows 8 January as 01/08.
+  const isRespelt = value !== '' && !isFocused;
   return (
     <View style={[styles.box, isFocused && styles.focused, error ? styles.invalid : null]}>
       <input
@@ -32,8 +38,13 @@ export function MomentInput({ mode, label, value, onChange, error }: MomentInput
         onChange={({ target }) => onChange(target.value)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={{ ...BARE_INPUT, color: value ? colors.text : colors.muted }}
+        style={{ ...BARE_INPUT, ...(isRespelt && NO_INK), color: value ? colors.text : colors.muted }}
       />
+      {isRespelt && (
+        <Text aria-hidden style={OVER_INPUT}>
+          {mode === 'date' ? format.day(value) : value}
+        </Text>
+      )}
     </View>
   );
 }
