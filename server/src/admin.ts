@@ -10,7 +10,7 @@ import { addProviderCommands } from './features/providers/commands.ts';
 import type { Commands } from './platform/commands.ts';
 import { closePlatform, openPlatform } from './platform/platform.ts';
 import { LOCAL_DATABASE_URL, LOCAL_FILES_DIR } from './settings.ts';
-import { WIND_UPS } from './windUps.ts';
+import { SUSPENSION_WIND_UPS, WIND_UPS } from './windUps.ts';
 
 const { DATABASE_URL = LOCAL_DATABASE_URL, FILES_DIR = LOCAL_FILES_DIR, INIT_CWD = '' } = process.env;
 
@@ -41,7 +41,7 @@ const commands: Commands = {
 };
 
 addProviderCommands(commands);
-addCommunityCommands(commands);
+addCommunityCommands(commands, SUSPENSION_WIND_UPS);
 addAccountCommands(commands, WIND_UPS);
 addPlanCommands(commands);
 addAssistantCommands(commands);

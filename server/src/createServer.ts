@@ -12,6 +12,7 @@ import { registerCommunity } from './features/community/routes.ts';
 import { revokePublicLink } from './features/dossier/publicLinks.ts';
 import { registerDossier } from './features/dossier/routes.ts';
 import { registerGarage } from './features/garage/routes.ts';
+import { endHelpBetween } from './features/help/blocking.ts';
 import { helpRooms } from './features/help/rooms.ts';
 import { registerHelp } from './features/help/routes.ts';
 import { registerImports } from './features/imports/routes.ts';
@@ -57,7 +58,7 @@ export async function createServer(settings: ServerSettings, ports: Ports): Prom
   registerBooking(api, context);
   registerPins(api, context, { beforeRemoval: tellGuestsOfCancellation });
   await registerChat(api, context, { rooms: { community: communityRooms, dm: directRooms, help: helpRooms } });
-  registerCommunity(api, context);
+  registerCommunity(api, context, { afterBlock: endHelpBetween });
   registerEvents(api, context);
   registerHelp(api, context);
   registerPlans(api, context);

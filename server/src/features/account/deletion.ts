@@ -1,8 +1,8 @@
 import type { Platform } from '../../platform/platform.ts';
 
 /**
- * Ends what foreign keys cannot, such as a promise that someone else is waiting on. It runs before the account goes,
- * in transactions of its own, and is safe to repeat.
+ * Ends what foreign keys cannot, such as a promise that someone else is waiting on. It runs before the account goes
+ * or once it is suspended, in transactions of its own, and is safe to repeat.
  */
 export type WindUp = (platform: Platform, userId: string) => Promise<void>;
 

@@ -5,9 +5,19 @@ import { areBlocked } from '../people/blocks.ts';
 import { between } from './contacts.ts';
 import { endFriendship } from './friends.ts';
 
-export function block({ db }: Platform, blockerId: string, blockedId: string): Promise<void> {
+export interface BlockHooks {
+  /** Ends what else the two have under way. It runs once the block has committed, and is safe to repeat. */
+  afterBlock: (platform: Platform, blockerId: string, blockedId: string) => Promise<void>;
+}
+
+export async function block(
+  platform: Platform,
+  blockerId: string,
+  blockedId: string,
+  { afterBlock }: BlockHooks,
+): Promise<void> {
   const pair = [blockerId, blockedId];
-  return between(db, blockerId, blockedId, async (trx) => {
+  await between(platform.db, blockerId, blockedId, async (trx) => {
     await trx
       .insertInto('blocks')
       .values({ blockerId, blockedId })
@@ -22,6 +32,7 @@ export function block({ db }: Platform, blockerId: string, blockedId: string): P
       .where('actorId', 'in', pair)
       .execute();
   });
+  await afterBlock(platform, blockerId, blockedId);
 }
 
 /** A conversation that they had comes back, unless the other has a block of their own. */

@@ -2,11 +2,12 @@ import { InvalidArgumentError } from 'commander';
 import type { Commands } from '../../platform/commands.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { quoted } from '../../platform/terminal.ts';
+import type { WindUp } from '../account/deletion.ts';
 import { reinstateAccount, suspendAccount } from '../account/suspension.ts';
 import { accountNamed } from '../people/persons.ts';
 import { listReports, settleReport, type Outcome, type Report } from './moderation.ts';
 
-export function addCommunityCommands({ program, run }: Commands): void {
+export function addCommunityCommands({ program, run }: Commands, suspensionWindUps: WindUp[]): void {
   const reports = program.command('reports').description('work the reports of messages, pins and profiles');
   reports
     .command('list', { isDefault: true })
@@ -34,7 +35,7 @@ export function addCommunityCommands({ program, run }: Commands): void {
     .argument('<number>', "the report's number", reportNumber)
     .action(settle('removed'));
 
-  const changeAccount = (change: typeof suspendAccount, result: string) => (typed: string) =>
+  const changeAccount = (change: typeof reinstateAccount, result: string) => (typed: string) =>
     run(async (platform) => {
       const { id, username } = await accountNamed(platform.db, typed);
       await change(platform, id);
@@ -43,7 +44,7 @@ export function addCommunityCommands({ program, run }: Commands): void {
   program
     .command('suspend <username>')
     .description('end all sessions of an account and keep it from signing in')
-    .action(changeAccount(suspendAccount, 'is suspended.'));
+    .action(changeAccount((platform, id) => suspendAccount(platform, id, suspensionWindUps), 'is suspended.'));
   program
     .command('reinstate <username>')
     .description('let a suspended account sign in again')

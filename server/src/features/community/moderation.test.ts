@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { getProfile, requestCode, verifyCode } from '@garage/core/account/contracts';
 import { removeMessage } from '@garage/core/chat/contracts';
 import { sendReport } from '@garage/core/community/reports';
+import { acceptHelpRequest, getHelpRequest } from '@garage/core/help/contracts';
 import { createPin, getPin } from '@garage/core/pins/contracts';
 import { addCommunity, addDirectChat, say } from '../../../../dev/conversations.ts';
 import { admin } from '../../../../test/support/admin.ts';
 import { overhear, until } from '../../../../test/support/chatSocket.ts';
+import { about, askForHelp, helperAt, lonelySpot, noticesOf } from '../../../../test/support/help.ts';
 import { outcomeOf, serverForTests } from '../../../../test/support/jestServer.ts';
 import { listReports, settleReport } from './moderation.ts';
 
@@ -79,4 +81,20 @@ test('a suspended account loses its sessions and cannot sign in until it is rein
 
   await admin(server, 'reinstate', user.username);
   expect(await signIn()).toBe('ok');
+});
+
+test('suspending a helper reopens the request, and suspending its sender releases the next helper', async () => {
+  const spot = lonelySpot();
+  const [driver, first, next] = await Promise.all([1, 2, 3].map(() => helperAt(server, spot)));
+  const request = about(await askForHelp(driver, spot));
+
+  await first.call(acceptHelpRequest, request);
+  await admin(server, 'suspend', first.username);
+  expect(await driver.call(getHelpRequest, request)).toMatchObject({ status: 'open', reached: 1, partner: null });
+  expect(await noticesOf(driver)).toEqual(['Your helper cannot come']);
+
+  await next.call(acceptHelpRequest, request);
+  await admin(server, 'suspend', driver.username);
+  expect(await next.call(getHelpRequest, request)).toMatchObject({ status: 'cancelled' });
+  expect(await noticesOf(next)).toEqual(['The help request was cancelled']);
 });

@@ -5,7 +5,7 @@ import { sendReport } from '@garage/core/community/reports';
 import type { Api } from '../../platform/api.ts';
 import type { Context } from '../../platform/context.ts';
 import { personNamed } from '../account/profiles.ts';
-import { block, unblock } from './blocking.ts';
+import { block, unblock, type BlockHooks } from './blocking.ts';
 import {
   communitiesInCommon,
   communitiesOf,
@@ -21,9 +21,9 @@ import { changeRole, expel, liftBan, membersSeenBy } from './members.ts';
 import { join, leave, type Place } from './memberships.ts';
 import { fileReport } from './reports.ts';
 
-export function registerCommunity(api: Api, context: Context): void {
+export function registerCommunity(api: Api, context: Context, hooks: BlockHooks): void {
   registerCommunities(api, context);
-  registerPeople(api, context);
+  registerPeople(api, context, hooks);
   api.handle(sendReport, ({ userId, body }) => fileReport(context, userId, body));
 }
 
@@ -50,7 +50,7 @@ function registerCommunities(api: Api, context: Context): void {
   api.handle(communities.allowBack, (call) => liftBan(db, placeOf(call), call.params.memberId));
 }
 
-function registerPeople(api: Api, context: Context): void {
+function registerPeople(api: Api, context: Context, hooks: BlockHooks): void {
   const { db } = context;
   api.handle(people.listContacts, ({ userId }) => contactsOf(db, userId));
   api.handle(people.getPerson, async ({ userId, params }) => {
@@ -65,6 +65,6 @@ function registerPeople(api: Api, context: Context): void {
   api.handle(people.openDirectChat, async ({ userId, params }) => ({
     roomId: await openChatWith(context, userId, params.personId),
   }));
-  api.handle(people.blockPerson, ({ userId, params }) => block(context, userId, params.personId));
+  api.handle(people.blockPerson, ({ userId, params }) => block(context, userId, params.personId, hooks));
   api.handle(people.unblockPerson, ({ userId, params }) => unblock(context, userId, params.personId));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getRoom, listConversations, listMessages, sendMessage } from '@garage/core/chat/contracts';
+import { blockPerson } from '@garage/core/community/people';
 import * as help from '@garage/core/help/contracts';
 import { DAY_MS, HOUR_MS } from '@garage/core/measures/time';
 import { about, askForHelp, helperAt, lonelySpot, noticesOf } from '../../../../test/support/help.ts';
@@ -22,6 +23,7 @@ async function acceptedBreakdown() {
 }
 
 const balanceOf = async (user) => (await user.call(help.getPoints)).balance;
+const block = (user, { id }) => user.call(blockPerson, { params: { personId: id } });
 const deleteAccount = ({ id }) => server.db.deleteFrom('profiles').where('id', '=', id).execute();
 
 test('twenty parallel accepts give one helper, and the others are told', async () => {
@@ -124,6 +126,34 @@ test('withdrawing a day later sends nobody out', async () => {
   server.clock.advance(DAY_MS);
 
   expect(await act(helper, help.withdrawHelp)).toMatchObject({ status: 'expired' });
+  expect(await noticesOf(other)).toEqual(['Another driver is helping']);
+});
+
+test.each([
+  ['helper', 'requester', 'Your helper cannot come'],
+  ['requester', 'helper', 'The driver is looking for other help'],
+])('when the %s blocks the %s, the request goes out to others with the usual news', async (who, whom, notice) => {
+  const scene = await acceptedBreakdown();
+  const { requester, helper, other, request, act } = scene;
+
+  await block(scene[who], scene[whom]);
+
+  expect(await act(requester, help.getHelpRequest)).toMatchObject({ status: 'open', reached: 1, partner: null });
+  expect(await act(helper, help.getHelpRequest)).toMatchObject({ role: 'former_helper' });
+  expect(await outcomeOf(helper.call(getRoom, { params: { roomId: `help.${request.id}` } }))).toBe('not_found');
+  expect(await noticesOf(scene[whom])).toEqual([notice]);
+  expect(await noticesOf(other)).toEqual(['A driver nearby has a flat battery']);
+});
+
+test('blocking someone else keeps the helper, and blocking the helper a day later sends nobody out', async () => {
+  const { requester, helper, other, act } = await acceptedBreakdown();
+  const stranger = await server.signUp();
+  for (const user of [requester, helper]) await block(user, stranger);
+  expect(await act(requester, help.getHelpRequest)).toMatchObject({ status: 'accepted' });
+
+  server.clock.advance(DAY_MS);
+  await block(requester, helper);
+  expect(await act(requester, help.getHelpRequest)).toMatchObject({ status: 'expired', partner: null });
   expect(await noticesOf(other)).toEqual(['Another driver is helping']);
 });
 

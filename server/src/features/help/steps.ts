@@ -11,7 +11,7 @@ import { news } from './notices.ts';
 import { awardPoints } from './points.ts';
 import type { Turn } from './turns.ts';
 
-// A helper who withdraws later than this is tidying up: the driver is long gone, and nobody should be sent there.
+// When a helper withdraws or a block comes later than this, the driver is long gone, and nobody should be sent there.
 const STILL_STRANDED_MS = 3 * HOUR_MS;
 
 export async function accept({ platform, trx, userId, request, role, status, change, tell }: Turn): Promise<void> {
@@ -31,13 +31,12 @@ export async function accept({ platform, trx, userId, request, role, status, cha
 }
 
 export async function withdraw(turn: Turn): Promise<void> {
-  const { userId, now, request, role, status, tell } = turn;
+  const { userId, request, role, status, tell } = turn;
   if (role === 'former_helper') return;
   if (role !== 'helper') throw errors.not_found();
   if (status !== 'accepted') throw helpErrors.help_ended();
 
-  await standDown(turn, userId);
-  if (now < instantAfter(request.openedAt, STILL_STRANDED_MS)) await askAgain(turn);
+  await handBack(turn, userId);
   await tell([request.requesterId], news.withdrawn());
 }
 
@@ -52,6 +51,16 @@ export async function reopen(turn: Turn): Promise<void> {
     await tell([request.helperId], news.replaced());
   }
   await askAgain(turn);
+}
+
+/** Whoever is blocked gets the news of an ordinary withdrawal or reopening, which does not give the block away. */
+export async function separate(turn: Turn, blockerId: string, blockedId: string): Promise<void> {
+  const { request, status, tell } = turn;
+  const { helperId } = request;
+  if (status !== 'accepted' || !helperId || ![blockerId, blockedId].includes(helperId)) return;
+
+  await handBack(turn, helperId);
+  await tell([blockedId], helperId === blockerId ? news.withdrawn() : news.replaced());
 }
 
 export async function widen({ platform, trx, request, role, status, change }: Turn): Promise<void> {
@@ -81,6 +90,11 @@ export async function resolve({ trx, now, request, role, status, change, tell }:
   const points = await awardPoints(trx, request, request.helperId, now);
   await tell([request.helperId], news.thanked(points));
   if (role === 'helper') await tell([request.requesterId], news.resolvedByHelper());
+}
+
+async function handBack(turn: Turn, helperId: string): Promise<void> {
+  await standDown(turn, helperId);
+  if (turn.now < instantAfter(turn.request.openedAt, STILL_STRANDED_MS)) await askAgain(turn);
 }
 
 async function standDown({ trx, request, change }: Turn, helperId: string): Promise<void> {
