@@ -66,7 +66,7 @@ export const openDirectChat = endpoint({
 export const blockPerson = endpoint({
   method: 'PUT',
   path: '/blocks/:personId',
-  summary: "Block someone: it ends your friendship, and neither sees the other's messages",
+  summary: "Block someone: it ends your friendship and hides each one's messages, except yours where they are an admin",
   params: ofPerson,
 });
 

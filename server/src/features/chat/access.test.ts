@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { signOut } from '@garage/core/account/contracts';
 import * as chat from '@garage/core/chat/contracts';
 import { CLOSE_CODES } from '@garage/core/chat/frames';
-import { leaveCommunity, removeMember } from '@garage/core/community/communities';
+import { leaveCommunity, removeMember, setMemberRole } from '@garage/core/community/communities';
 import { blockPerson, unblockPerson } from '@garage/core/community/people';
 import { getInbox } from '@garage/core/notifications/contracts';
 import { addCommunity, addDirectChat, say } from '../../../../dev/conversations.ts';
@@ -94,6 +94,45 @@ test("a block closes the direct chat and hides each one's messages in a group, u
 
   await blocker.call(unblockPerson, { params: { personId: blocked.id } });
   expect(await history(blocked, direct)).toEqual(['Earlier']);
+});
+
+test('an admin sees, is told of and can remove the messages of a member who has blocked them', async () => {
+  const [admin, member] = await users(2);
+  const { roomId } = await addCommunity(admin, [member]);
+  const live = await overhear(server.url, admin);
+  await say(member, roomId, 'Before');
+  await server.context.jobs.run(pushUnread.name, { roomId });
+
+  await member.call(blockPerson, { params: { personId: admin.id } });
+  expect(await history(admin, roomId)).toEqual(['Before']);
+  expect(await admin.call(getInbox)).toMatchObject([{ body: `${member.username}: Before` }]);
+
+  const { id } = await say(member, roomId, 'After');
+  await live.hears('After');
+  expect(await admin.call(chat.listConversations)).toMatchObject([{ unread: 2, lastMessage: { id } }]);
+  await admin.call(chat.removeMessage, { params: { messageId: id } });
+  await say(admin, roomId, 'Behave');
+  expect(await history(member, roomId)).toEqual(['', 'Before']);
+});
+
+test('an admin sees past a block only where and while they are one, and never past their own', async () => {
+  const [founder, admin, member] = await users(3);
+  const { communityId, roomId } = await addCommunity(founder, [admin, member]);
+  const elsewhere = (await addCommunity(founder, [admin, member])).roomId;
+  const appoint = (role) =>
+    founder.call(setMemberRole, { params: { communityId, memberId: admin.id }, body: { role } });
+  await member.call(blockPerson, { params: { personId: admin.id } });
+  for (const room of [roomId, elsewhere]) await say(member, room, 'Spam');
+
+  await appoint('admin');
+  expect(await history(admin, roomId)).toEqual(['Spam']);
+  expect(await history(admin, elsewhere)).toEqual([]);
+  await appoint('member');
+  expect(await history(admin, roomId)).toEqual([]);
+
+  await appoint('admin');
+  await admin.call(blockPerson, { params: { personId: member.id } });
+  expect(await history(admin, roomId)).toEqual([]);
 });
 
 test("an ended session gets nothing, while the user's other session goes on", async () => {

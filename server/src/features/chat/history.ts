@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { errors } from '@garage/core/api/errors';
 import { MESSAGES_PER_PAGE, type Message, type MessagePage } from '@garage/core/chat/contracts';
 import type { Database } from '../../platform/database.ts';
-import { notBlocked } from '../people/blocks.ts';
+import { hasBlocked } from '../people/blocks.ts';
 import { personIn } from '../people/persons.ts';
 import { placeIn } from './rooms.ts';
 
@@ -18,6 +18,14 @@ export const MESSAGE = [
   personIn('messages.senderId').as('sender'),
 ] as const;
 
+const READER = sql.ref('roomMembers.userId');
+const SENDER = sql.ref('messages.senderId');
+
+/** A block hides messages both ways, except that nobody can hide theirs from a room's moderator. */
+const IS_BLOCKED: RawBuilder<boolean> = sql`(
+  ${hasBlocked(READER, SENDER)}
+  or (${hasBlocked(SENDER, READER)} and not moderates(${READER}, messages.room_id)))`;
+
 // Tests of the sender stand inside coalesce() to hide them from the planner. Where few people write, it would expect
 // them to leave nothing, and scan a whole history instead of walking back from its newest message.
 
@@ -25,7 +33,7 @@ export const MESSAGE = [
 export const IS_VISIBLE: RawBuilder<boolean> = sql`(
   messages.room_id = room_members.room_id
   and messages.seq > room_members.hidden_seq
-  and coalesce(${notBlocked(sql.ref('roomMembers.userId'), sql.ref('messages.senderId'))}, false))`;
+  and coalesce(not ${IS_BLOCKED}, false))`;
 
 export const IS_UNREAD: RawBuilder<boolean> = sql`(
   ${IS_VISIBLE}

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { directRoomIdOf } from '@garage/core/chat/rooms';
 import type { Platform } from '../../platform/platform.ts';
 import { leaveRoom, openRoom, roomExists } from '../chat/rooms.ts';
@@ -30,6 +31,7 @@ export async function block(
       .where('topic', '=', 'chats')
       .where('userId', 'in', pair)
       .where('actorId', 'in', pair)
+      .where(sql<boolean>`(user_id = ${blockerId} or not moderates(user_id, collapse_key))`)
       .execute();
   });
   await afterBlock(platform, blockerId, blockedId);

@@ -12,10 +12,12 @@ declare module '../../platform/database.ts' {
 /** A user's id, or a column that holds one, as `sql.ref('table.userId')`. */
 type Who = string | Expression<unknown>;
 
+export const hasBlocked = (blocker: Who, blocked: Who): RawBuilder<boolean> =>
+  sql`exists (select from blocks where blocker_id = ${blocker} and blocked_id = ${blocked})`;
+
 /** For `where`: neither of the two has blocked the other. */
 export const notBlocked = (one: Who, other: Who): RawBuilder<boolean> =>
-  sql`(not exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
-    and not exists (select from blocks where blocker_id = ${other} and blocked_id = ${one}))`;
+  sql`(not ${hasBlocked(one, other)} and not ${hasBlocked(other, one)})`;
 
 /** Whether either of the two has blocked the other. */
 export async function areBlocked(db: Database, one: string, other: string): Promise<boolean> {

@@ -29,7 +29,7 @@ export function SafetyRows({ contact: { id, username, relation } }: { contact: C
   async function block(): Promise<void> {
     const isConfirmed = await confirm({
       title: t`Block ${username}?`,
-      text: t`Neither of you will see the other's messages, and any friendship ends. They are not told.`,
+      text: t`Neither of you will see the other's messages, and any friendship ends. They are not told. In a community where they are an admin, they still see your messages.`,
       confirmLabel: t`Block`,
       destructive: true,
     });
