@@ -89,7 +89,7 @@ test('a driver founds a community, another finds it, and its admin removes a mes
   await button(admin, 'Manage newcomer').click();
   await button(admin, /^Remove from community/).click();
   await expect(text(admin, '1 member')).toBeVisible();
-  await link(member, 'About this community').click();
+  await button(member, 'Back').click();
   await button(member, 'Join').click();
   await expect(text(member, /An admin removed you/)).toBeVisible();
 
