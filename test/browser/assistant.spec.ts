@@ -124,7 +124,10 @@ test('damage is assessed from photos, and its part can be applied again once del
   await button(page, 'Assess damage').click();
   await expect(page.getByRole('alert')).toHaveText('Add at least one photo.');
 
-  for (const name of ['near', 'far', 'blurred']) await chooseFile(page, 'Choose photo', `${name}.jpg`, await photo());
+  for (const [index, name] of ['near', 'far', 'blurred'].entries()) {
+    await chooseFile(page, 'Choose photo', `${name}.jpg`, await photo());
+    await expect(button(page, `Remove photo ${index + 1}`)).toBeVisible();
+  }
   await button(page, 'Remove photo 3').click();
   await button(page, 'Assess damage').click();
   for (const shown of ['Front bumper', 'Moderate damage', 'Plastic repair and repainting', DISCLAIMER]) {
