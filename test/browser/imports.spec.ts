@@ -20,7 +20,12 @@ async function drop(page, name, bytes) {
     },
     [name, [...bytes]],
   );
-  await text(page, 'Drop a file here').dispatchEvent('drop', { dataTransfer });
+  const zone = text(page, 'Drop a file here');
+  // A browser drops only on a page that has taken the drag.
+  const takesDrag = (element, dataTransfer) =>
+    !element.dispatchEvent(new DragEvent('dragover', { dataTransfer, bubbles: true, cancelable: true }));
+  await expect.poll(() => zone.evaluate(takesDrag, dataTransfer)).toBe(true);
+  await zone.dispatchEvent('drop', { dataTransfer });
 }
 
 test('an owner imports a spreadsheet, sees it in the garage, imports it again to no effect, and undoes', async ({
