@@ -1,8 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { addDays } from '@garage/core/measures/days';
+import { localMoment } from '@garage/core/measures/localTime';
 import type { User } from '../../../dev/users.ts';
 import { WEBSITE_DIR } from '../../../server/src/settings.ts';
 import { signedInStorage } from '../../support/browserSession.ts';
 import { startServer, type TestServer } from '../../support/server.ts';
+import { today } from './actions.ts';
 
 interface Visit extends BrowserContextOptions {
   path?: string;
@@ -11,6 +15,8 @@ interface Visit extends BrowserContextOptions {
 }
 
 interface Fixtures {
+  /** Waits out a midnight that could fall within the test, so that `today()` stays the browsers' day. */
+  oneDay: void;
   /** This test's own server and database, serving the built website. */
   server: TestServer;
   /** Opens a new browser, signed in as the user, or signed out for null. */
@@ -22,6 +28,15 @@ const NETWORK_NOISE =
   /Failed to load resource|WebSocket connection to|GL Driver Message|Service Worker registration blocked/;
 
 export const test = base.extend<Fixtures>({
+  oneDay: [
+    async ({}, use, { timeout }) => {
+      const untilMidnight = localMoment(addDays(today(), 1)) - Date.now();
+      if (untilMidnight < timeout) await sleep(untilMidnight + 1000);
+      await use();
+    },
+    { auto: true, timeout: 0 },
+  ],
+
   async server({}, use) {
     const server = await startServer({ settings: { websiteDir: WEBSITE_DIR } });
     await use(server);
