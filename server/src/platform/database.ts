@@ -46,3 +46,5 @@ export const openDatabase = (pool: pg.Pool): Database =>
 /** Whether PostgreSQL refused a write because of this constraint or unique index. */
 export const violates = (error: unknown, constraint: string): boolean =>
   error instanceof pg.DatabaseError && error.constraint === constraint;
+
+export const isDeadlock = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === '40P01';

@@ -1,4 +1,5 @@
 import { globSync } from 'node:fs';
+import { sql } from 'kysely';
 import { deleteAccount, getProfile, requestCode } from '@garage/core/account/contracts';
 import { getAppointments } from '@garage/core/booking/contracts';
 import { getCommunity } from '@garage/core/community/communities';
@@ -9,7 +10,7 @@ import { acceptTransfer } from '@garage/core/transfer/contracts';
 import { say } from '../../../../dev/conversations.ts';
 import { addVehicle } from '../../../../dev/records.ts';
 import { admin } from '../../../../test/support/admin.ts';
-import { overhear } from '../../../../test/support/chatSocket.ts';
+import { overhear, until } from '../../../../test/support/chatSocket.ts';
 import { addDocument } from '../../../../test/support/documents.ts';
 import { everyRow } from '../../../../test/support/everyRow.ts';
 import { pdf } from '../../../../test/support/files.ts';
@@ -143,4 +144,22 @@ test('an operator deletes an account only with --yes', async () => {
   expect(await outcomeOf(user.call(getProfile))).toBe('ok');
   expect(await admin(server, 'delete-account', user.id, '--yes')).toMatchObject({ failed: false });
   expect(await outcomeOf(user.call(getProfile))).toBe('unauthorized');
+});
+
+test('a deletion that deadlocks with another writer still goes through', async () => {
+  const user = await server.signUp();
+  const vehicleId = await addVehicle(user);
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'`;
+  let leaving;
+
+  const writing = server.db.transaction().execute(async (trx) => {
+    await trx.selectFrom('vehicles').select('id').where('id', '=', vehicleId).forUpdate().execute();
+    leaving = outcomeOf(leave(user));
+    await until(async () => (await waiting.execute(server.db)).rows.length > 0);
+    await trx.selectFrom('profiles').select('id').where('id', '=', user.id).forKeyShare().execute();
+  });
+  // PostgreSQL ends one of the two, as a rule the one that waited first.
+  await Promise.allSettled([writing]);
+  expect(await leaving).toBe('ok');
+  expect(await rowsOf('profiles', { id: user.id })).toEqual([]);
 });
