@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { NO_DETAILS } from '@garage/core/parking/pin';
 import config from '../../../app/app.config.ts';
 import '../../../app/index.ts';
+import { saveParking } from '../../../app/src/features/parking/saving/actions';
 import { requestLocation } from '../../../app/src/platform/location/useLocation';
-import { removePin } from '../../../app/src/store/parking/savedPin';
+import { readPin, removePin } from '../../../app/src/store/parking/savedPin';
 import { launch, signUp, tap, type } from './app.tsx';
 import { phone } from './phone.ts';
 
@@ -78,6 +80,11 @@ export function widgetJourneys(look) {
     phone.position = position;
     expect(await screen.findByText('You are here')).toBeVisible();
     expect(screen.getByText('-3')).toBeVisible();
+  });
+
+  test('a double tap saves one pin, with its position', async () => {
+    await Promise.all([saveParking(NO_DETAILS), saveParking(NO_DETAILS)]);
+    expect(await readPin()).toMatchObject(phone.position);
   });
 
   test('with location denied, saving is disabled and leads to the settings', async () => {

@@ -8,6 +8,7 @@ import { ACTION_TOAST_MS, toast, toastError } from '../../../ui/toast';
 import { dropPin, type Drop } from './dropPin';
 
 let lastDrop: Drop | undefined;
+let saving: Promise<void> | undefined;
 
 const undoTo = (pin: ParkingPin): Parameters<typeof toast>[1] => ({
   label: t`Undo`,
@@ -15,7 +16,13 @@ const undoTo = (pin: ParkingPin): Parameters<typeof toast>[1] => ({
 });
 
 /** Asks for location if need be, saves where the device is, and says so. Refused, it saves nothing. */
-export async function saveParking(details: ParkingDetails): Promise<void> {
+export function saveParking(details: ParkingDetails): Promise<void> {
+  // A second tap joins the first. It would take the GPS from it, and the first would then save no position.
+  saving ??= save(details).finally(() => (saving = undefined));
+  return saving;
+}
+
+async function save(details: ParkingDetails): Promise<void> {
   const isAllowed = (await locationPermission()) === 'granted' || (await requestLocation()) === 'granted';
   if (!isAllowed) return;
 
