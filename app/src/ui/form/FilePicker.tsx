@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { MAX_FILE_BYTES, MAX_FILE_MB } from '@garage/core/api/uploads';
 import { pickPdf, pickPhotos } from '../../platform/files/pickers';
 import { PermissionDenied, type PickedFile } from '../../platform/files/types';
@@ -25,6 +25,9 @@ export function FilePicker({ onPick, limit = 1, allowPdf }: Props): ReactNode {
   const { t } = useLingui();
   const isDesktop = useIsDesktop();
   const [problem, setProblem] = useState<'denied' | 'too_large' | 'failed' | null>(null);
+  // Reading a file takes a while, and another may be picked meanwhile.
+  const latestOnPick = useRef(onPick);
+  useEffect(() => void (latestOnPick.current = onPick));
 
   async function pick(open: () => Promise<PickedFile[]>): Promise<void> {
     setProblem(null);
@@ -32,7 +35,7 @@ export function FilePicker({ onPick, limit = 1, allowPdf }: Props): ReactNode {
       const files = await open();
       const [first, ...rest] = files;
       if (files.some(({ bytes }) => bytes.length > MAX_FILE_BYTES)) setProblem('too_large');
-      else if (first) onPick([first, ...rest]);
+      else if (first) latestOnPick.current([first, ...rest]);
     } catch (error) {
       setProblem(error instanceof PermissionDenied ? 'denied' : 'failed');
     }
