@@ -55,4 +55,5 @@ export default {
   maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1GB',
+  workerGracefulExitTimeout: 5000,
 };
