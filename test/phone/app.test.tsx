@@ -4,4 +4,5 @@ import './shell';
 import './garage';
 import './map';
 import './chat';
+import './location';
 import './widget';

@@ -72,7 +72,10 @@ jest.mock('expo-location', () => {
     const timer = setInterval(report, 200);
     return { remove: () => clearInterval(timer) };
   };
-  const fixAt = ({ lat, lng }) => ({ coords: { latitude: lat, longitude: lng, accuracy: 8 }, timestamp: Date.now() });
+  const fixAt = ({ lat, lng }) => ({
+    coords: { latitude: lat, longitude: lng, accuracy: 8 },
+    timestamp: mockPhone.cachedAt ?? Date.now(),
+  });
   return {
     Accuracy: {},
     PermissionStatus: { UNDETERMINED: 'undetermined' },

@@ -14,6 +14,8 @@ export const phone = {
   locationPermission: 'granted',
   /** Null is a place with no fix. */
   position: { lat: 41.7151, lng: 44.7871 },
+  /** When set, the phone has only a cached fix from that time. */
+  cachedAt: null,
   /** Null is a phone with no compass. */
   heading: null,
   /** The bytes that the camera and the photo library give, or `denied`. */

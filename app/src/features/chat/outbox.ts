@@ -1,9 +1,12 @@
+import { i18n } from '@lingui/core';
 import { create } from 'zustand';
 import { sendMessage, type Draft } from '@garage/core/chat/contracts';
-import type { Position } from '@garage/core/measures/geo';
 import type { Instant } from '@garage/core/measures/time';
 import { api } from '../../platform/api';
 import { newId } from '../../platform/ids';
+import { staleFixRemark } from '../../platform/location/LocationProblem';
+import { staleAge } from '../../platform/location/staleAge';
+import type { Fix } from '../../platform/location/types';
 import { remembered } from '../../platform/remembered';
 import { tellListeners } from './liveSocket';
 
@@ -25,9 +28,11 @@ let queue: Promise<unknown> = Promise.resolve();
 /** Resolves to whether the server took it. If not, it waits in the room with "Retry". */
 export const sendText = (roomId: string, text: string): Promise<boolean> => post(roomId, { text, location: null });
 
-/** Resolves to whether the server took it. If not, it waits in the room with "Retry". */
-export const sendLocation = (roomId: string, { lat, lng }: Position): Promise<boolean> =>
-  post(roomId, { text: '', location: { lat, lng } });
+/** Resolves as `sendText` does. A stale fix goes with its age. */
+export function sendLocation(roomId: string, fix: Fix): Promise<boolean> {
+  const age = staleAge(fix);
+  return post(roomId, { text: age ? i18n._(staleFixRemark(age)) : '', location: { lat: fix.lat, lng: fix.lng } });
+}
 
 function post(roomId: string, content: Omit<Draft, 'id'>): Promise<boolean> {
   const message = { ...content, id: newId(), roomId, writtenAt: new Date().toISOString() };

@@ -9,7 +9,7 @@ import { areaAround, isUnderWay } from '@garage/core/help/rules';
 import { api } from '../../platform/api';
 import { useIsOnline } from '../../platform/connection';
 import { newId } from '../../platform/ids';
-import { LocationProblem } from '../../platform/location/LocationProblem';
+import { LocationProblem, staleFixText } from '../../platform/location/LocationProblem';
 import { useLocation, type Whereabouts } from '../../platform/location/useLocation';
 import { useApiQuery } from '../../platform/queries';
 import { FormScreen } from '../../ui/form/FormScreen';
@@ -31,7 +31,7 @@ export function RequestHelpScreen(): ReactNode {
   const { t } = useLingui();
   const [id] = useState(newId);
   const isOnline = useIsOnline();
-  const { status, fix } = useLocation();
+  const { status, fix, age } = useLocation();
   const { mine = [], allowance } = useApiQuery(listHelpRequests, {}).data ?? {};
   const form = useForm({
     initial: { type: null as HelpType | null, note: '' },
@@ -79,7 +79,7 @@ export function RequestHelpScreen(): ReactNode {
       submitLabel={t`Send to drivers nearby`}
       onDone={() => router.replace(`/help/${id}`)}
     >
-      <LocationNotice status={status} />
+      <LocationNotice status={status} age={age} />
       {(!isOnline || reason !== null || status === 'denied') && <OtherWays />}
       {underWay}
       <ProblemField {...form.field('type')} />
@@ -93,8 +93,9 @@ export function RequestHelpScreen(): ReactNode {
   );
 }
 
-function LocationNotice({ status }: Pick<Whereabouts, 'status'>): ReactNode {
+function LocationNotice({ status, age }: Pick<Whereabouts, 'status' | 'age'>): ReactNode {
   const { t } = useLingui();
+  if (age) return <Notice tone="warning" text={t(staleFixText(age))} />;
   if (status === 'denied' || status === 'unavailable')
     return <LocationProblem status={status} need={t`Finding drivers near you needs your location.`} />;
   return (

@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@garage/core/measures/time';
 import { api } from '../../platform/api';
 import { currentFix } from '../../platform/location/currentFix';
 import { locationPermission } from '../../platform/location/gps';
+import { isStale } from '../../platform/location/staleAge';
 import { queryClient, refresh } from '../../platform/queries';
 
 const RENEW_EVERY_MS = 5 * MINUTE_MS;
@@ -15,7 +16,7 @@ async function reportArea(): Promise<Position | null> {
   if (AppState.currentState === 'background' || (await locationPermission()) !== 'granted') return null;
   const { optedIn, isReachable } = await api.call(getHelpSettings);
   const fix = optedIn ? await currentFix() : null;
-  if (!fix) return null;
+  if (!fix || isStale(fix)) return null;
   const area = areaAround(fix);
   await api.call(moveHelper, { body: area });
   if (!isReachable) await refresh(getHelpSettings);

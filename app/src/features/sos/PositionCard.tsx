@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
@@ -5,33 +6,36 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import type { Position } from '@garage/core/measures/geo';
+import { staleFixRemark, staleFixText } from '../../platform/location/LocationProblem';
 import type { Whereabouts } from '../../platform/location/useLocation';
 import { Button, IconButton } from '../../ui/Button';
 import { ChipChoice } from '../../ui/Chip';
 import { format } from '../../ui/format';
 import { Card, Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { PermissionNotice } from '../../ui/PermissionNotice';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { useKeptCars } from './kept';
 
-function messageFor(position: Position | null, car: string): string {
+function messageFor(position: Position | null, age: string | null, car: string): string {
   const coordinates = position ? format.coordinates(position) : '';
   const lines = [
     t`I need help on the road.`,
     car && t`My car: ${car}`,
     position && t`My position: ${coordinates}`,
     position && `https://maps.google.com/?q=${format.coordinates(position, ',')}`,
+    age && i18n._(staleFixRemark(age)),
   ];
   return lines.filter(Boolean).join('\n');
 }
 
 /** The coordinates to read out, and a ready message that carries them. */
-export function PositionCard({ location: { fix, status } }: { location: Whereabouts }): ReactNode {
+export function PositionCard({ location: { fix, age, status } }: { location: Whereabouts }): ReactNode {
   const { cars } = useKeptCars();
   const [carId, setCarId] = useState<string>();
   const car = cars.find(({ id }) => id === carId) ?? cars[0];
-  const message = messageFor(fix, [car?.name, car?.plate].filter(Boolean).join(', '));
+  const message = messageFor(fix, age, [car?.name, car?.plate].filter(Boolean).join(', '));
   const accuracy = fix?.accuracyM ? format.metres(fix.accuracyM) : null;
 
   const send = (): Promise<unknown> =>
@@ -61,6 +65,7 @@ export function PositionCard({ location: { fix, status } }: { location: Whereabo
           )}
         </Stack>
       )}
+      {age && <Notice tone="warning" text={i18n._(staleFixText(age))} />}
       {car && cars.length > 1 && (
         <ChipChoice
           label={t`Vehicle`}

@@ -30,6 +30,12 @@ const WATCH: Location.LocationOptions = {
 
 /** Reports each fix until stopped. `onFailure` means that there is none for now, as when location is switched off. */
 export function watchFixes(onFix: (fix: Fix) => void, onFailure: () => void): () => void {
-  const watching = Location.watchPositionAsync(WATCH, (reported) => onFix(toFix(reported)), onFailure).catch(onFailure);
+  let firstTimestamp: number | undefined;
+  function report(reported: Location.LocationObject): void {
+    // The first can come from the cache. Later ones are live, though the satellites' clock may differ from the phone's.
+    firstTimestamp ??= reported.timestamp;
+    onFix(toFix(reported, reported.timestamp === firstTimestamp ? firstTimestamp : Date.now()));
+  }
+  const watching = Location.watchPositionAsync(WATCH, report, onFailure).catch(onFailure);
   return () => void watching.then((subscription) => subscription?.remove());
 }

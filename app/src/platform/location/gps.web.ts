@@ -20,22 +20,35 @@ export async function askForLocation(): Promise<LocationPermission> {
   return answer;
 }
 
-const watchers = new Set<{ onFix: (fix: Fix) => void; onFailure: () => void }>();
-let watch: { id: number; lastFix?: Fix } | undefined;
+const WATCH: PositionOptions = { enableHighAccuracy: true, maximumAge: 5000 };
+const REPEAT_EVERY_MS = 30_000;
 
-function report(reported: GeolocationPosition): void {
-  const fix = toFix(reported);
+const watchers = new Set<{ onFix: (fix: Fix) => void; onFailure: () => void }>();
+let watch: { id: number; repeater: ReturnType<typeof setInterval>; lastFix?: Fix } | undefined;
+
+function report(fix: Fix): void {
   if (watch) watch.lastFix = fix;
   for (const { onFix } of watchers) onFix(fix);
+}
+
+// A browser reports only moves and failures, so with no report since, the last fix still holds.
+function repeat(): void {
+  if (watch?.lastFix) report({ ...watch.lastFix, takenAt: Date.now() });
+}
+
+function fail(): void {
+  if (watch) watch.lastFix = undefined;
+  for (const { onFailure } of watchers) onFailure();
 }
 
 // All share one watch, because Chromium tells a second one nothing until the device moves.
 export function watchFixes(onFix: (fix: Fix) => void, onFailure: () => void): () => void {
   const watcher = { onFix, onFailure };
   watchers.add(watcher);
-  const fail = (): void => watchers.forEach((each) => each.onFailure());
-  watch ??= { id: navigator.geolocation.watchPosition(report, fail, { enableHighAccuracy: true, maximumAge: 5000 }) };
-  // With no report since, the last fix still holds.
+  watch ??= {
+    id: navigator.geolocation.watchPosition((reported) => report(toFix(reported, Date.now())), fail, WATCH),
+    repeater: setInterval(repeat, REPEAT_EVERY_MS),
+  };
   const { lastFix } = watch;
   if (lastFix) queueMicrotask(() => watchers.has(watcher) && onFix({ ...lastFix, takenAt: Date.now() }));
 
@@ -43,6 +56,7 @@ export function watchFixes(onFix: (fix: Fix) => void, onFailure: () => void): ()
     watchers.delete(watcher);
     if (watchers.size > 0 || !watch) return;
     navigator.geolocation.clearWatch(watch.id);
+    clearInterval(watch.repeater);
     watch = undefined;
   };
 }

@@ -4,18 +4,17 @@ export type LocationPermission = 'granted' | 'undetermined' | 'denied';
 
 export interface Fix extends Position {
   accuracyM: number | null;
-  /** Milliseconds since 1970. */
+  /** When the device was last known to be there, in milliseconds since 1970. */
   takenAt: number;
 }
 
 interface Reported {
   coords: { latitude: number; longitude: number; accuracy: number | null };
-  timestamp: number;
 }
 
-export const toFix = ({ coords, timestamp }: Reported): Fix => ({
+export const toFix = ({ coords }: Reported, takenAt: number): Fix => ({
   lat: coords.latitude,
   lng: coords.longitude,
   accuracyM: coords.accuracy,
-  takenAt: timestamp,
+  takenAt,
 });
