@@ -14,6 +14,7 @@ export const bookingErrors = defineErrors({
   too_soon: [409, 'A visit must be booked at least 1 hour ahead.'],
   too_far_ahead: [409, `A visit can be booked at most ${DAYS_BOOKABLE} days ahead.`],
   slot_taken: [409, 'That time is not free.'],
+  already_requested: [409, 'This id has already requested a different visit, which stands.'],
   too_many_bookings: [409, `You can have at most ${MAX_OPEN_BOOKINGS} upcoming visits.`],
   too_late_to_cancel: [409, 'A visit cannot be cancelled less than 2 hours before it starts.'],
   status_changed: [409, "The appointment's status does not allow this."],

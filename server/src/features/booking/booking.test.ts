@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { cancelVisit, confirmVisit, getAgenda, getAppointments, getSlots } from '@garage/core/booking/contracts';
 import { getInbox } from '@garage/core/notifications/contracts';
+import { saveService } from '@garage/core/providers/contracts';
 import { everyDay } from '@garage/core/providers/hours';
+import { addVehicle } from '../../../../dev/records.ts';
 import { outcomeOf, race, serverForTests } from '../../../../test/support/jestServer.ts';
 import { newCustomer, OIL_CHANGE, openWorkshop } from '../../../../test/support/workshop.ts';
 import { removeMember } from '../providers/members.ts';
@@ -49,6 +51,26 @@ test('a double tap books once, and the workshop hears of it once', async () => {
   expect((await customer.call(getAppointments)).upcoming).toMatchObject([{ status: 'requested' }]);
   expect(await inboxOf(workshop.member)).toEqual(['New booking request', 'Your listing is approved']);
   expect(await outcomeOf((await newCustomer(server)).book(workshop, at('12:00'), { id }))).toBe('not_found');
+});
+
+test('a retry that asks for something else is refused, and the first request stands', async () => {
+  const [workshop, customer] = [await openWorkshop(server), await newCustomer(server)];
+  const [vehicleId, serviceId] = [await addVehicle(customer), randomUUID()];
+  await workshop.member.call(saveService, {
+    params: { ...workshop, serviceId },
+    body: { ...OIL_CHANGE, name: 'Brakes' },
+  });
+  const params = await customer.book(workshop, at('12:00'));
+  const retry = (start, more) => outcomeOf(customer.book(workshop, start, { id: params.appointmentId, ...more }));
+
+  expect(await retry(at('14:00'))).toBe('already_requested');
+  for (const change of [{ vehicleId }, { serviceId }, { note: 'It rattles' }])
+    expect(await retry(at('12:00'), change)).toBe('already_requested');
+  expect(await retry('2027-03-01T08:00:00Z')).toBe('ok');
+  expect((await customer.call(getAppointments)).upcoming).toMatchObject([{ slotStart: at('12:00') }]);
+
+  await customer.call(cancelVisit, { params });
+  expect(await retry(at('14:00'))).toBe('status_changed');
 });
 
 test('a booking needs an hour of notice, a real slot, your own car and a listing with members', async () => {

@@ -17,6 +17,7 @@ import { lockListing, pageOf } from '../providers/listings.ts';
 import { upcomingVisitsOf } from './appointments.ts';
 import { closeLapsedVisits } from './cancellation.ts';
 import { tellProvider } from './notices.ts';
+import type { Visit } from './tables.ts';
 import { asOf } from './visits.ts';
 
 const BOOKINGS = { name: 'bookings', limit: 50, windowMs: DAY_MS };
@@ -76,14 +77,31 @@ function slotAt(wanted: Instant, { service, diary }: Offer, now: Date): Slot {
   return slot;
 }
 
+/** After a lost reply the form may have been changed, and success would claim a visit that was never booked. */
+async function assertRepeats(db: Database, booking: Booking, earlier: Visit): Promise<void> {
+  const service = await db
+    .selectFrom('catalogItems')
+    .select('name')
+    .where('id', '=', booking.serviceId)
+    .where('providerId', '=', earlier.providerId)
+    .executeTakeFirst();
+  const isSame =
+    booking.providerId === earlier.providerId &&
+    service?.name === earlier.serviceName &&
+    booking.vehicleId === earlier.vehicleId &&
+    Date.parse(booking.slotStart) === Date.parse(earlier.slotStart) &&
+    booking.note === earlier.note;
+  if (!isSame) throw rules.isOpen(earlier) ? bookingErrors.already_requested() : bookingErrors.status_changed();
+}
+
 export const book = (platform: Platform, userId: string, booking: Booking): Promise<void> =>
   platform.db.transaction().execute(async (trx) => {
     const { id, providerId, vehicleId, note } = booking;
     const now = platform.clock.now();
     // Holding the garage keeps out a transfer of the vehicle, and a second tap.
     await beginCommits(trx, [userId], now);
-    const earlier = await trx.selectFrom('appointments').select('userId').where('id', '=', id).executeTakeFirst();
-    if (earlier?.userId === userId) return;
+    const earlier = await trx.selectFrom('appointments').selectAll().where('id', '=', id).executeTakeFirst();
+    if (earlier?.userId === userId) return assertRepeats(trx, booking, asOf(now, earlier));
     if (earlier) throw errors.not_found();
 
     const vehicle = await ownedVehicle(trx, userId, vehicleId);
