@@ -33,12 +33,12 @@ export async function cancelOpenBookings(platform: Platform, trx: Transaction, v
   }
 }
 
-/** So that nobody drives to a place that has closed. Its past visits stay as they are. */
-export async function cancelAtRemovedListings(platform: Platform, trx: Transaction): Promise<void> {
+/** Nobody can answer a visit at a listing with no members, which includes a removed one. Past visits stay as they are. */
+export async function cancelAtMemberlessListings(platform: Platform, trx: Transaction): Promise<void> {
   const cancelled = await trx
     .updateTable('appointments')
     .set({ status: 'cancelled' })
-    .where('providerId', 'in', trx.selectFrom('providers').select('id').where('isListed', '=', false))
+    .where('providerId', 'not in', trx.selectFrom('providerMembers').select('providerId'))
     .where('status', 'in', OPEN_STATUSES)
     .where('slotStart', '>', platform.clock.now().toISOString())
     .returningAll()

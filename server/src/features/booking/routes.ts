@@ -5,7 +5,7 @@ import { agendaOf } from './agenda.ts';
 import { answerVisit } from './answers.ts';
 import { appointmentsOf, rate } from './appointments.ts';
 import { book, slotsFor } from './booking.ts';
-import { cancelAtRemovedListings, cancelOwnVisit, closeLapsedVisits } from './cancellation.ts';
+import { cancelAtMemberlessListings, cancelOwnVisit, closeLapsedVisits } from './cancellation.ts';
 
 export function registerBooking(api: Api, context: Context): void {
   api.handle(contracts.getSlots, ({ userId, params, query }) => slotsFor(context, userId, { ...params, ...query }));
@@ -31,6 +31,6 @@ export function registerBooking(api: Api, context: Context): void {
 
   context.jobs.every('*/5 * * * *', 'close-lapsed-visits', async () => {
     await context.db.transaction().execute((trx) => closeLapsedVisits(context, trx));
-    await context.db.transaction().execute((trx) => cancelAtRemovedListings(context, trx));
+    await context.db.transaction().execute((trx) => cancelAtMemberlessListings(context, trx));
   });
 }

@@ -133,3 +133,14 @@ test("a removed listing's past visits stay, and its coming ones are cancelled", 
   });
   expect((await customer.call(getInbox))[0].title).toBe('A visit was cancelled');
 });
+
+test("revoking a listing's last member cancels its coming visits, and tells their customers", async () => {
+  server.clock.set('2027-03-01T05:00:00Z');
+  const [workshop, customer] = [await openWorkshop(server), await newCustomer(server)];
+  await customer.book(workshop, '2027-03-09T08:00:00Z');
+
+  await removeMember(server.db, workshop.member.id, workshop.providerId);
+  await server.context.jobs.run('close-lapsed-visits');
+  expect(await customer.call(booking.getAppointments)).toMatchObject({ upcoming: [], past: [{ status: 'cancelled' }] });
+  expect(await customer.call(getInbox)).toMatchObject([{ title: 'A visit was cancelled' }]);
+});
