@@ -81,6 +81,22 @@ test.each([
   });
 });
 
+test.each(['3,89', '3,9,', '3,89 ₾', 'GEL 3,890', '3,89,cash'])('the price %s is not read as 3 lari', (cells) => {
+  expect(readPriceFile(`brand,grade,price,note,source\nNavtol,regular,${cells}`, NOW)).toEqual({
+    rows: [],
+    skipped: [{ row: 'line 2', reason: expect.stringContaining('decimal point') }],
+  });
+});
+
+test.each([
+  'brand,grade,price,note\nNavtol,regular,4,cash',
+  'brand,grade,price,date\nNavtol,regular,4,15 Mar 2027',
+  'brand,grade,price,octane\nNavtol,regular,4.00,92',
+  'brand;grade;price;octane\nNavtol;regular;4;92',
+])('a round price that leaves no doubt is read: %j', (file) => {
+  expect(readPriceFile(file, NOW).rows).toMatchObject([{ priceMinor: 400 }]);
+});
+
 test('a file without the header is refused, naming the columns', () => {
   expect(() => readPriceFile('Navtol,regular,3.90', NOW)).toThrow('"grade", "price"');
 });

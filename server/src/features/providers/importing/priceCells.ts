@@ -37,8 +37,14 @@ export function readGrade(cell: string): FuelGrade {
 // Wide enough for any market, and narrow enough to catch a lost decimal point.
 const PRICE_GEL = { min: 0.5, max: 20 };
 
+const withoutCurrency = (cell: string): string => cell.replace(/₾|gel|ლარი/i, '').trim();
+
+/** A whole number, and then a cell that starts like its decimals and not like a date. */
+export const mayBeOnePrice = (cell: string, next: string): boolean =>
+  /^\d+$/.test(withoutCurrency(cell)) && /^\d{1,3}\D*$/.test(next);
+
 export function readPrice(cell: string): number {
-  const read = readNumber(cell.replace(/₾|gel|ლარი/i, ''), 'decimal');
+  const read = readNumber(withoutCurrency(cell), 'decimal');
   if (read.kind !== 'number') throw new BadCell('price', cell, 'is not a number of lari');
   if (read.value < PRICE_GEL.min || read.value > PRICE_GEL.max) {
     throw new BadCell('price', cell, `is not between ${PRICE_GEL.min} and ${PRICE_GEL.max} lari`);

@@ -1,7 +1,7 @@
 import { parse, type Info } from 'csv-parse/sync';
 import type { Instant } from '@garage/core/measures/time';
 import type { FuelGrade } from '@garage/core/providers/fuelPrices';
-import { BadCell, momentReader, readGrade, readPrice } from './priceCells.ts';
+import { BadCell, mayBeOnePrice, momentReader, readGrade, readPrice } from './priceCells.ts';
 import type { Skipped } from './report.ts';
 
 export interface PriceRow {
@@ -34,7 +34,7 @@ function isHeader(cells: string[]): boolean {
 }
 
 /** The header and all below it. The separator is the one that makes a header of some line. */
-function linesFromHeader(content: string): Line[] {
+function linesFromHeader(content: string): { delimiter: string; table: Line[] } {
   const top = content.split(/[\r\n]/, 200).map((line) => line.replaceAll('"', ''));
   const delimiter = [',', ';', '\t', '|'].find((mark) => top.some((line) => isHeader(line.split(mark))));
   if (!delimiter) throw new Error('No header names the columns "grade", "price", and "brand" or "station".');
@@ -47,14 +47,15 @@ function linesFromHeader(content: string): Line[] {
     skip_records_with_empty_values: true,
     trim: true,
   }) as unknown as Line[];
-  return lines.slice(lines.findIndex(({ record }) => isHeader(record)));
+  return { delimiter, table: lines.slice(lines.findIndex(({ record }) => isHeader(record))) };
 }
 
 export function readPriceFile(content: string, now: Date): { rows: PriceRow[]; skipped: Skipped[] } {
-  const [first, ...lines] = linesFromHeader(content);
+  const { delimiter, table } = linesFromHeader(content);
+  const [first, ...lines] = table;
   const header = first?.record ?? [];
-  const cellOf = ({ record }: Line, column: Column): string =>
-    record[header.findIndex((heading) => HEADINGS[column].test(heading.trim()))]?.trim() ?? '';
+  const cellOf = ({ record }: Line, column: Column, offset = 0): string =>
+    record[header.findIndex((heading) => HEADINGS[column].test(heading.trim())) + offset]?.trim() ?? '';
   const readMoment = momentReader(
     lines.map((line) => cellOf(line, 'date')),
     now,
@@ -64,11 +65,15 @@ export function readPriceFile(content: string, now: Date): { rows: PriceRow[]; s
     // An unquoted decimal comma splits 3,89 into two cells, and would leave a price of 3.
     const surplus = line.record.slice(header.length).find(Boolean);
     if (surplus) throw new BadCell('cell', surplus, 'has no column. Put quotes around values that hold the separator');
+    // The second half can also fill a column that the row leaves out.
+    const [price, next] = [cellOf(line, 'price'), cellOf(line, 'price', 1)];
+    if (delimiter === ',' && mayBeOnePrice(price, next))
+      throw new BadCell('price', price, `could be ${price},${next}. Write it with a decimal point`);
     return {
       brand: cellOf(line, 'brand'),
       station: cellOf(line, 'station'),
       grade: readGrade(cellOf(line, 'grade')),
-      priceMinor: readPrice(cellOf(line, 'price')),
+      priceMinor: readPrice(price),
       updatedAt: readMoment(cellOf(line, 'date')),
     };
   }
