@@ -24,14 +24,24 @@ export const useKeptRescuers = remembered<{ rescuers: ProviderSummary[]; fetched
 export const searchArea = (position: Position | null): Position =>
   areaAround(position ?? useLastArea.getState().area?.center ?? TBILISI);
 
+const requests = { sent: 0, kept: 0, underWay: 0 };
+
+/** Keeps the list that was asked for last, in whatever order the replies come. */
 export async function fetchRescuers(area: Position): Promise<ProviderSummary[]> {
-  const rescuers = await api.call(listRescuers, { query: area });
-  useKeptRescuers.setState({ rescuers, fetchedAt: Date.now() });
+  const turn = ++requests.sent;
+  requests.underWay++;
+  const rescuers = await api.call(listRescuers, { query: area }).finally(() => requests.underWay--);
+  if (turn > requests.kept) {
+    requests.kept = turn;
+    useKeptRescuers.setState({ rescuers, fetchedAt: Date.now() });
+  }
   return rescuers;
 }
 
 /** A failure leaves the old list, and the next occasion tries again. */
 export function refreshStaleRescuers(): void {
+  // Its guess must not outrank a request for the real position.
+  if (requests.underWay > 0) return;
   if (Date.now() - useKeptRescuers.getState().fetchedAt > FRESH_FOR_MS)
     fetchRescuers(searchArea(null)).catch(() => undefined);
 }
