@@ -6,3 +6,4 @@ import './map';
 import './chat';
 import './location';
 import './widget';
+import './assistant';

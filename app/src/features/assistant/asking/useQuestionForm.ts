@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
+import { hasCode } from '@garage/core/api/errors';
 import { derivedId } from '@garage/core/api/ids';
 import { checksLeft, type Allowance } from '@garage/core/assistant/allowance';
 import * as contracts from '@garage/core/assistant/contracts';
@@ -63,7 +64,12 @@ export function useQuestionForm(mode: contracts.Mode): QuestionForm {
       try {
         // Another device may have used the last check since the meter was drawn.
         if (stopsAtLimit(await api.call(contracts.getAllowance))) return;
-        const { id } = await ask(question);
+        const { id } = await ask(question).catch((error: unknown) => {
+          if (!hasCode(error, 'not_found') || photos.size === 0) throw error;
+          // The server removes the photos of a failed check after a day.
+          for (const [photoId, photo] of photos) photos.set(photoId, { ...photo, isUploaded: false });
+          return ask(question);
+        });
         draftId.current = null;
         form.field('description').onChange('');
         form.field('photoIds').onChange([]);
