@@ -7,3 +7,4 @@ import './chat';
 import './location';
 import './widget';
 import './assistant';
+import './booking';

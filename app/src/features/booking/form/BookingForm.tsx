@@ -15,6 +15,7 @@ import { joined } from '../../../ui/format';
 import { toast } from '../../../ui/toast';
 import { useGarage } from '../../garage/GarageProvider';
 import { vehicleOption } from '../../garage/vehicles/vehicleOption';
+import { offerNotifications } from '../../notifications/device';
 import { useBookingWish } from '../../providers/bookingWish';
 import { providerName } from '../../providers/kinds';
 import { durationText, priceFromText } from '../../providers/texts';
@@ -47,6 +48,7 @@ export function BookingForm({ provider, vehicles }: { provider: ProviderPage; ve
       // The server may not have the vehicle yet.
       await sync.syncNow();
       await api.call(bookVisit, { body }).finally(() => void refresh(getSlots));
+      void offerNotifications();
     },
   });
   const { serviceId } = form.values;
