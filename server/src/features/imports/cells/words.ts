@@ -22,8 +22,10 @@ export function meaningOf<Meaning extends string>(
   return undefined;
 }
 
+const phraseOf = (text: string): string => ` ${wordsOf(text).join(' ')} `;
+
 const phraseMeaning = <Meaning extends string>(text: string, patterns: Record<Meaning, RegExp>): Meaning | undefined =>
-  text ? meaningOf(` ${wordsOf(text).join(' ')} `, patterns) : undefined;
+  text ? meaningOf(phraseOf(text), patterns) : undefined;
 
 // A bare "gas" is left out: it is petrol in America, and either LPG or CNG in Georgia.
 const FUELS: Record<Fuel | 'additive', RegExp> = {
@@ -38,9 +40,11 @@ const FUELS: Record<Fuel | 'additive', RegExp> = {
 
 export const fuelNamed = (text: string): Fuel | 'additive' | undefined => phraseMeaning(text, FUELS);
 
+const PARKING_OR_WASH = /parking| wash(?!er)|carwash|парков|стоянк|мойк|პარკირ|პარკინგ|რეცხვ|სამრეცხაო/;
+
 const CATEGORIES: Record<CostCategory, RegExp> = {
   insurance: /insur|versicherung|seguro|страхов|осаго|каско|დაზღვევ/,
-  other: /parking| wash|carwash| tolls? | fines? |ticket|парков|стоянк|мойк|штраф|პარკირ|პარკინგ|რეცხვ|სამრეცხაო|ჯარიმ/,
+  other: new RegExp(`${PARKING_OR_WASH.source}| tolls? | fines? |ticket|штраф|ჯარიმ`),
   tax: / tax(es)? |registration|customs|steuer|налог|пошлин|растамож|регистрац|გადასახად|განბაჟ|რეგისტრაც/,
   service:
     /servic|mainten|repair|change|replac|inspection|alignment|rotation|labou?r| mot |wartung|reparatur|wechsel|inspektion|сервис|ремонт|замен|обслуж|осмотр|монтаж|^ то |სერვის|შეკეთ|შეცვლ|გამოცვლ|რემონტ|დათვალიერ/,
@@ -49,8 +53,22 @@ const CATEGORIES: Record<CostCategory, RegExp> = {
   fuel: /fuel| (re)?fill| gas |charging|топлив|заправк|зарядк| газ |საწვავ| გაზი |ჩასხმ/,
 };
 
-export const categoryNamed = (text: string): CostCategory | undefined =>
-  phraseMeaning(text, CATEGORIES) ?? (wordsOf(text).length <= 2 && fuelNamed(text) ? 'fuel' : undefined);
+const WORK = {
+  mending: /repair|replac|reparatur|ремонт|замен|შეკეთ|შეცვლ|გამოცვლ|რემონტ/,
+  component:
+    /brake|sensor|camera|bulb| pumps? |filter|injector|valve| hoses? |gauge|system|тормоз|датчик|камер|ламп|насос|фильтр|форсун|клапан|шланг|систем|მუხრუჭ|სენსორ|კამერ|ნათურ|ტუმბო|ნასოს|ფილტრ|ინჟექტორ|ფრქვევან|სარქვ|შლანგ|სისტემ/,
+  electrics: /electric(ian|al|s )|wiring|электрик|проводк|ელექტრიკ|გაყვანილობ/,
+  airConditioning: /air ?con|freon|refrigerant| a ?c (re)?(fill|gas)|fill a ?c |кондиционер|фреон|კონდიციონერ|ფრეონ/,
+};
+
+export function categoryNamed(text: string): CostCategory | undefined {
+  if (!text) return undefined;
+  const phrase = phraseOf(text);
+  const namesFuel = CATEGORIES.fuel.test(phrase) || (wordsOf(text).length <= 2 && fuelNamed(text) !== undefined);
+  // In "fuel pump" or "parking brake", the first word only says which part was worked on.
+  if ((namesFuel || PARKING_OR_WASH.test(phrase)) && meaningOf(phrase, WORK)) return 'service';
+  return meaningOf(phrase, CATEGORIES) ?? (namesFuel ? 'fuel' : undefined);
+}
 
 const FLAGS = {
   yes: /^(1([.,]0+)?|y|yes|t|true|x|\+|✓|✔|да|д|истина|კი|დიახ|ჰო|ja|wahr|s[iíì]|sim|oui|tak|da|ano|evet|igen)$/,

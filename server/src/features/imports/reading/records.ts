@@ -34,7 +34,8 @@ export function recordOf(entry: Entry): DraftRecord {
     return expenseOf(entry, { ...basics, costMinor: costMinor ?? unitPriceMinor }, category);
   }
   if (!quantity) {
-    if (mapping.at('quantity', nth) >= 0)
+    // A cost keeps no reading, and a description that sounds like fuel may be of work that we have no word for.
+    if (mapping.at('quantity', nth) >= 0 || (odometerKm !== null && mapping.text(row, 'title')))
       row.doubts.push(i18n._('The row has no quantity, so it becomes a cost and not a fill-up.'));
     return expenseOf(entry, basics, category);
   }

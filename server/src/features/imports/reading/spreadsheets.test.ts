@@ -216,6 +216,41 @@ test('each row that is left out or doubted is named with its line and reason', a
   ]);
 });
 
+const describedAs = (title) => preview(`Date,Odometer,Description,Cost\n2026-01-05,90000,${title},120`);
+
+test.each([
+  'Parking brake repair',
+  'Parking sensor',
+  'Fuel pump',
+  'Fuel filter',
+  'Diesel injectors',
+  'A/C refill',
+  'Electrician',
+  'Автоэлектрик',
+  'Топливный насос',
+  'Заправка кондиционера',
+  'Замена датчика парковки',
+  'ავტოელექტრიკოსი',
+  'საწვავის ტუმბო',
+  'საწვავის ფილტრი',
+  'კონდიციონერის გაზი',
+  'პარკინგის სენსორის შეკეთება',
+])('“%s” is a service, with a reading or without', async (title) => {
+  const file = `Date,Odometer,Description,Cost\n2026-01-05,90000,${title},120\n2026-02-05,,${title},80`;
+  expect(await preview(file)).toMatchObject({ vehicle: { services: 2, costs: 0 }, problems: [] });
+});
+
+test.each(['Parking', 'Car wash service', 'Fine for a brake light', 'AC charging', 'Электричество', 'საწვავი'])(
+  '“%s” is a cost and no service',
+  async (title) => expect(await describedAs(title)).toMatchObject({ vehicle: { services: 0, costs: 1 } }),
+);
+
+test('a row that loses its reading because its description sounds like fuel is listed', async () => {
+  expect((await describedAs('Fuel rail')).problems).toMatchObject([
+    { line: 2, skipped: false, message: expect.stringContaining('becomes a cost') },
+  ]);
+});
+
 test('stray quotation marks that swallow rows are pointed out', async () => {
   const { problems } = await preview('Date,Cost,Notes\n2026-01-01,10,"big\n2026-01-02,20,\n2026-01-03,30,rims 17"');
   expect(problems).toMatchObject([{ line: 2, message: expect.stringContaining('quotation mark') }]);
