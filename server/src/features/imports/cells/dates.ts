@@ -14,19 +14,22 @@ const SERIAL = /^([3-5]\d{4})(?:[.,]\d+)?$/;
 const SERIAL_EPOCH = '1899-12-30';
 
 const MONTHS = [
-  'jan янв იან',
-  'feb фев თებ',
-  'mar мар მარ',
-  'apr апр აპრ',
-  'may май мая მაი',
-  'jun июн ივნ',
-  'jul июл ივლ',
-  'aug авг აგვ',
-  'sep сен სექ',
-  'oct окт ოქტ',
-  'nov ноя ნოე',
-  'dec дек დეკ',
+  'january январь იანვარი',
+  'february февраль თებერვალი',
+  'march март მარტი',
+  'april апрель აპრილი',
+  'may май мая მაისი',
+  'june июнь ივნისი',
+  'july июль ივლისი',
+  'august август აგვისტო',
+  'september сентябрь სექტემბერი',
+  'october октябрь ოქტომბერი',
+  'november ноябрь ნოემბერი',
+  'december декабрь დეკემბერი',
 ];
+
+/** From 1 to 12, or 0 for none. */
+const monthStarting = (start: string): number => MONTHS.findIndex((names) => ` ${names}`.includes(` ${start}`)) + 1;
 
 /** The time is dropped and never converted: a record keeps the day that its owner saw. */
 const bare = (cell: string): string =>
@@ -48,13 +51,15 @@ function dayFrom(year = '', month = '', date = ''): Day | undefined {
 
 function withMonthName(text: string): Day | undefined {
   const { date, name, year } = (DAY_THEN_MONTH.exec(text) ?? MONTH_THEN_DAY.exec(text))?.groups ?? {};
-  const month = name ? MONTHS.findIndex((names) => names.includes(name.slice(0, 3))) + 1 : 0;
+  const month = name ? monthStarting(name.slice(0, 3)) : 0;
   return month > 0 ? dayFrom(year, String(month), date) : undefined;
 }
 
 /** Whether a name, such as a sheet's, is a month with or without its year. */
-export const isMonthName = (name: string): boolean =>
-  withMonthName(`1 ${bare(name).replace(/[\d\s.-]+$/, '')} 2000`) !== undefined;
+export function isMonthName(name: string): boolean {
+  const word = bare(name).replace(/[\d\s.-]+$/, '');
+  return word.length >= 3 && monthStarting(word) > 0;
+}
 
 export function looksLikeDate(cell: string): boolean {
   const text = bare(cell);

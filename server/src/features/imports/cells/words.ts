@@ -35,7 +35,7 @@ const FUELS: Record<Fuel | 'additive', RegExp> = {
   cng: / (cng|gnv|gnc|кпг) |erdgas|methan|natural gas|метан|природн|ბუნებრივ|მეთან/,
   electricity: /ele[ck]tri|el[eé]tric| strom | kwh |электр|ელექტრ| დენი /,
   petrol:
-    /petrol|gasolin|ben[zs][iy]n|essence|octane|unleaded|regular|midgrade|premium|super|eth?anol| e(5|10|85) | (аи|ai|a)?(8[79]|9[1-8]|100) |бензин|регуляр|премиум|супер|ბენზინ|რეგულარ|პრემიუმ|სუპერ/,
+    /petrol|gasolin|ben[zs][iy]n|essence|octane|unleaded|regular|midgrade|premium|super(plus|e?\d+)? |eth?anol| e(5|10|85) | (аи|ai|a)?(8[79]|9[1-8]|100) |бензин|регуляр|премиум|супер(а|\d+)? |ბენზინ|რეგულარ|პრემიუმ|სუპერ(ის?)?\d* /,
 };
 
 export const fuelNamed = (text: string): Fuel | 'additive' | undefined => phraseMeaning(text, FUELS);

@@ -1,8 +1,7 @@
 import { importErrors } from '@garage/core/imports/contracts';
 import { IMPORT_LIMITS, type Answers } from '@garage/core/imports/options';
 import type { FormatName } from '@garage/core/imports/preview';
-import { isMonthName } from '../cells/dates.ts';
-import { categoryNamed, squashed } from '../cells/words.ts';
+import { squashed } from '../cells/words.ts';
 import { exportedTableOf, readExport } from '../export/readBack.ts';
 import type { OpenedFile } from '../files/openFile.ts';
 import { formatOf } from '../formats/formats.ts';
@@ -13,8 +12,7 @@ import { mapColumns, type Mapping } from './mapping.ts';
 import type { Reading } from './reading.ts';
 import { recordOf } from './records.ts';
 import { readRows, shortened, Unreadable, type Row } from './row.ts';
-
-const ORDINARY_SHEET = /^(sheet|table|data|log|лист|ფურცელი)?\d*(csv)?$/;
+import { vehiclesOfSheets } from './sheetVehicles.ts';
 
 /** The one reader behind every format. `likely` holds what the garage suggests for the file's open questions. */
 export function readSheets(
@@ -41,10 +39,10 @@ export function readSheets(
   const mappings = foreign.flatMap((each) => mapTables(reading, each.grids, likely));
   const dates = mappings.flatMap((mapping) => mapping.grid.column(mapping.at('date')));
   reading.settleDateOrder(dates, mappings[0]?.facts.likely?.dateOrder);
-  const vehicleSheets = sheetsNamedForVehicles(mappings);
+  const sheetVehicles = vehiclesOfSheets(mappings, reading.dateOrder);
   for (const mapping of mappings) {
     const { grid } = mapping;
-    readRows(reading, grid, (row) => takeRow(row, mapping, drafts, vehicleSheets.has(grid.sheet) ? grid.sheet : ''));
+    readRows(reading, grid, (row) => takeRow(row, mapping, drafts, sheetVehicles.get(grid.sheet) ?? ''));
   }
 
   if (reading.rowsRead === 0) throw importErrors.empty_file();
@@ -74,18 +72,6 @@ function mapTables(reading: Reading, grids: Grid[], likely: Partial<Answers>): M
 function leaveOut(reading: Reading, sheet: string, lines: Grid['lines'], reason: string): void {
   reading.rowsRead += lines.length;
   for (const { number } of lines) reading.skip({ sheet, line: number }, reason);
-}
-
-/** Several sheets of fill-ups are one for each vehicle, unless their names say otherwise, as years do. */
-function sheetsNamedForVehicles(mappings: Mapping[]): Set<string> {
-  const names = mappings
-    .filter((mapping) => mapping.has('quantity'))
-    .map(({ grid }) => grid.sheet)
-    .filter((name) => !ORDINARY_SHEET.test(squashed(name)) && !categoryNamed(name));
-  // A month that stands alone among other names is a car, such as a March or an Octavia.
-  const months = new Set(names.filter(isMonthName));
-  const vehicles = new Set(months.size > 1 ? names.filter((name) => !months.has(name)) : names);
-  return vehicles.size > 1 ? vehicles : new Set();
 }
 
 function takeRow(row: Row, mapping: Mapping, drafts: Drafts, sheetVehicle: string): void {

@@ -282,6 +282,19 @@ test.each([
   ['March', 'Vito', ['March', 'Vito']],
   ['March', 'Apr 2026', ['']],
   ['2025', 'Январь', ['']],
+  ['Prius fuel', 'Vito fuel', ['Prius', 'Vito']],
+  ['Octavia fuel', 'Mark 2 fuel', ['Octavia', 'Mark 2']],
+  ['Superb', 'Prius', ['Superb', 'Prius']],
+  ['Заправки (CR-V)', 'Audi 100 - საწვავი', ['CR-V', 'Audi 100']],
+  ['Fuel', 'Vito fuel', ['', 'Vito']],
+  ['Car 1', 'Car 2', ['Car 1', 'Car 2']],
+  ['308 fuel', '2107 fuel', ['308', '2107']],
+  ['Prius 2010 fuel', 'Prius 2015 fuel', ['Prius 2010', 'Prius 2015']],
+  ['Golf diesel', 'Golf petrol', ['Golf diesel', 'Golf']],
+  ['Prius petrol', 'Prius LPG', ['']],
+  ['Fuel log', 'Diesel', ['']],
+  ['АИ-95', 'Газ', ['']],
+  ['Fuel March', 'Fuel April', ['']],
 ])('sheets called %s and %s hold the vehicles %j', async (first, second, names) => {
   const data = [
     ['Date', 'Litres'],
@@ -289,6 +302,28 @@ test.each([
   ];
   const { vehicles } = await preview(await writeWorkbook([first, second].map((sheet) => ({ sheet, data }))).toBuffer());
   expect(vehicles.map(({ name }) => name)).toEqual(names);
+});
+
+test.each([
+  [['Prius fuel', 'Prius service history', 'Vito fuel'], { Prius: 2, Vito: 1 }],
+  [['Prius fuel', 'Vito fuel', 'Service'], { Prius: 1, Vito: 1, '': 1 }],
+  [['Prius service', 'Vito service'], { Prius: 1, Vito: 1 }],
+  [['Prius fuel 2025', 'Prius fuel 2026', 'Vito fuel 2026'], { Prius: 2, Vito: 1 }],
+  [['Prius fuel', 'Prius service', 'Insurance'], { '': 3 }],
+  [['Prius fuel', 'Oil changes', 'Road tax', 'Car wash', 'Прочие расходы'], { '': 5 }],
+])('the tables %j give their vehicles %j records, in a workbook or an archive', async (names, records) => {
+  const sheets = names.map((sheet) => ({
+    sheet,
+    data: [
+      ['Date', sheet.includes('fuel') ? 'Litres' : 'Cost'],
+      [sheet.includes('2025') ? '2025-03-01' : '2026-03-01', 40],
+    ],
+  }));
+  const archive = await zipOf(Object.fromEntries(sheets.map(({ sheet, data }) => [`${sheet}.csv`, data.join('\n')])));
+  for (const file of [await writeWorkbook(sheets).toBuffer(), archive]) {
+    const { vehicles } = await preview(file);
+    expect(Object.fromEntries(vehicles.map(({ name, newRecords }) => [name, newRecords]))).toEqual(records);
+  }
 });
 
 test("an empty row at a sheet's very end, as LibreOffice leaves one, does not make a workbook too long", async () => {
