@@ -1,4 +1,6 @@
+import { buffer } from 'node:stream/consumers';
 import readWorkbookFile from 'read-excel-file/node';
+import yazl from 'yazl';
 import { importErrors } from '@garage/core/imports/contracts';
 import { lineOf, type Sheet } from './sheet.ts';
 import type { Zip } from './zip.ts';
@@ -9,18 +11,35 @@ const ADDRESS = /\sr=["']([A-Z]{0,7})(\d+)["']/g;
 // However it is written, but not the namespace `xmlns:r`.
 const ANY_ADDRESS = /\br\s*=\s*["'](?![\w:./]*\/relationships["'])/;
 const EMPTY_ROW = /<row(?: [\w:]+="[\w.:]*"){0,20}\/>/g;
+const ERROR_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt\s*=\s*["'])e(?=["'])/g;
 
 export async function readWorkbook(path: string, zip: Zip): Promise<Sheet[]> {
   // Reading each part here also proves its stated size, which the workbook's reader takes on trust.
-  let cells = 0;
-  for (const name of zip.sizes.keys()) cells += areaOf((await zip.read(name)).toString('latin1'));
+  let [cells, hasErrors] = [0, false];
+  for (const name of zip.sizes.keys()) {
+    const xml = (await zip.read(name)).toString('latin1');
+    cells += areaOf(xml);
+    hasErrors ||= xml.search(ERROR_TYPE) >= 0;
+  }
   if (cells > MOST_CELLS) throw importErrors.too_many_rows();
 
-  const sheets = await readWorkbookFile(path).catch(() => Promise.reject(importErrors.broken_archive()));
+  const read = hasErrors ? withErrorsAsText(zip).then((copy) => readWorkbookFile(copy)) : readWorkbookFile(path);
+  const sheets = await read.catch(() => Promise.reject(importErrors.broken_archive()));
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     lines: data.flatMap((values, index) => lineOf(index + 1, values.map(asText)) ?? []),
   }));
+}
+
+/** The reader takes a cell such as `#VALUE!` for an empty one. In this copy it is text, as it is in a CSV file. */
+async function withErrorsAsText(zip: Zip): Promise<Buffer> {
+  const copy = new yazl.ZipFile();
+  for (const name of zip.sizes.keys().filter((each) => !each.endsWith('/'))) {
+    const part = (await zip.read(name)).toString('latin1').replace(ERROR_TYPE, '$1str');
+    copy.addBuffer(Buffer.from(part, 'latin1'), name, { compress: false });
+  }
+  copy.end();
+  return buffer(copy.outputStream);
 }
 
 /** Empty rows below the last cell get no columns. LibreOffice often writes one as row 1,048,576. */

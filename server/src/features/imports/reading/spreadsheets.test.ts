@@ -326,16 +326,37 @@ test.each([
   }
 });
 
+const workbookOf = (rows) =>
+  zipOf({
+    'xl/workbook.xml': '<workbook><sheets><sheet name="Sheet1" r:id="a"/></sheets></workbook>',
+    'xl/_rels/workbook.xml.rels':
+      '<Relationships><Relationship Id="a" Target="worksheets/sheet1.xml" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet"/></Relationships>',
+    'xl/worksheets/sheet1.xml': `<worksheet><sheetData>${rows}</sheetData></worksheet>`,
+  });
+
+test("a formula's error is listed in a workbook as it is in the same table's CSV", async () => {
+  const table = [
+    ['Date', 'Litres', 'Сумма', 'L/100 km'],
+    ['2026-01-05', '40', '120', '#DIV/0!'],
+    ['2026-01-12', '30', '#VALUE!', '7'],
+  ];
+  const cell = (text, address) => `<c r="${address}" t="${text.startsWith('#') ? 'e' : 'str'}"><v>${text}</v></c>`;
+  const rows = table.map(
+    (cells, at) =>
+      `<row r="${at + 1}">${cells.map((text, column) => cell(text, `${'ABCD'[column]}${at + 1}`)).join('')}</row>`,
+  );
+  for (const file of [table.join('\n'), await workbookOf(rows.join(''))]) {
+    expect(await preview(file)).toMatchObject({
+      vehicle: { litres: 40 },
+      problems: [{ skipped: true, message: 'Line 3: “#VALUE!” in the column “Сумма” is not a number.' }],
+    });
+  }
+});
+
 test("an empty row at a sheet's very end, as LibreOffice leaves one, does not make a workbook too long", async () => {
   const row = (number, ...cells) =>
     `<row r="${number}">${cells.map((text, column) => `<c r="${'AH'[column]}${number}" t="str"><v>${text}</v></c>`).join('')}</row>`;
-  const endingIn = (lastRow) =>
-    zipOf({
-      'xl/workbook.xml': '<workbook><sheets><sheet name="Sheet1" r:id="a"/></sheets></workbook>',
-      'xl/_rels/workbook.xml.rels':
-        '<Relationships><Relationship Id="a" Target="worksheets/sheet1.xml" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet"/></Relationships>',
-      'xl/worksheets/sheet1.xml': `<worksheet><sheetData>${row(1, 'Date', 'Litres')}${row(2, '2026-01-05', 40)}${lastRow}</sheetData></worksheet>`,
-    });
+  const endingIn = (lastRow) => workbookOf(`${row(1, 'Date', 'Litres')}${row(2, '2026-01-05', 40)}${lastRow}`);
   expect(await preview(await endingIn('<row r="1048576" customFormat="false" ht="12.8"/>'))).toMatchObject({
     vehicle: { litres: 40 },
   });
