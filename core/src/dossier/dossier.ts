@@ -24,6 +24,7 @@ export function compileDossier(records: VehicleRecords, past: VehiclePast | unde
       confirmed: entries.filter(({ source }) => source === 'workshop').length,
       fillUps: fuelLogs.length,
       edited: entries.filter(({ editedOn }) => editedOn).length,
+      uncheckedReadings: past?.uncheckedReadings ?? 0,
       owners: past ? past.ownerChanges.length + 1 : null,
       removed: past?.removedEntries ?? null,
     },

@@ -14,8 +14,10 @@ export const vehiclePast = z.object({
   /** Oldest first. */
   ownerChanges: z.array(instant),
   removedEntries: z.int(),
-  /** Readings that were deleted or replaced after standing for a week, by date. */
+  /** Readings that were deleted or replaced after standing for a week, by date. Of very many, the highest. */
   withdrawnReadings: z.array(withdrawnReading),
+  /** How many more of them there are. */
+  uncheckedReadings: z.int(),
 });
 export type VehiclePast = z.infer<typeof vehiclePast>;
 
@@ -70,6 +72,8 @@ export const dossier = z.object({
     confirmed: z.int(),
     fillUps: z.int(),
     edited: z.int(),
+    /** Withdrawn readings that were too many to hold against the remaining records. */
+    uncheckedReadings: z.int(),
     /** These two are null on a device that has yet to learn the vehicle's past. */
     owners: z.int().nullable(),
     removed: z.int().nullable(),

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@garage/core/api/client';
 import * as contracts from '@garage/core/dossier/contracts';
+import { findingsOf } from '@garage/core/dossier/findings';
 import { uploadFile } from '@garage/core/garage/contracts';
+import { undoImport } from '@garage/core/imports/contracts';
 import { DAY_MS } from '@garage/core/measures/time';
 import { addVehicle, newRecord, pushAll } from '../../../../dev/records.ts';
 import { photo } from '../../../../test/support/files.ts';
 import { sell } from '../../../../test/support/handovers.ts';
+import { importOf, USUAL_ANSWERS } from '../../../../test/support/imports.ts';
 import { outcomeOf, serverForTests } from '../../../../test/support/jestServer.ts';
+import { pagesOf } from '../../../../test/support/pdfText.ts';
 
 const server = serverForTests();
 const visitor = () => createApiClient({ baseUrl: server.url, token: null, fetch });
@@ -19,7 +23,9 @@ async function carWith(children = {}, fields = {}) {
     const { url } = await user.call(contracts.publishDossier, { params, body });
     return { params: { token: url.replace(`${server.url}/d/`, '') } };
   }
-  return { owner, params, publish };
+  const print = async () =>
+    (await pagesOf(await owner.download(contracts.downloadDossier, { params, query: {} }))).join(' ');
+  return { owner, params, publish, print };
 }
 
 describe('the public link', () => {
@@ -107,4 +113,19 @@ test('a part that leaves the timeline by losing its day counts as removed, once,
     counts.push((await owner.call(contracts.getVehiclePast, { params })).removedEntries);
   }
   expect(counts).toEqual([0, 1, 0, 1, 1]);
+});
+
+test('of a large import that is undone after a week, the highest readings are sent and the rest are counted', async () => {
+  const { owner, params, publish, print } = await carWith({ fuelLogs: [{ date: '2025-02-01', odometerKm: 100_000 }] });
+  const rows = Array.from({ length: 620 }, (_, index) => `2025-01-01,${1001 + index},40`);
+  const options = { ...USUAL_ANSWERS, vehicles: [{ key: '', into: params.vehicleId }] };
+  const { id } = await importOf(owner, ['Date,Odometer,Litres', ...rows].join('\n'), options);
+  server.clock.advance(7 * DAY_MS);
+  await owner.call(undoImport, { params: { importId: id } });
+
+  const { withdrawnReadings } = await owner.call(contracts.getVehiclePast, { params });
+  expect(withdrawnReadings).toHaveLength(500);
+  expect(Math.min(...withdrawnReadings.map(({ km }) => km))).toBe(1121);
+  expect(findingsOf(await read(await publish()))[0]).toEqual({ kind: 'unchecked', tone: 'warning', count: 120 });
+  expect(await print()).toContain('So many readings were removed that 120 are left unchecked.');
 });

@@ -5,6 +5,9 @@ import { compareDays } from '@garage/core/measures/days';
 import { localDayOf } from '@garage/core/measures/localTime';
 import type { Database } from '../../platform/database.ts';
 
+// Ten years of weekly fill-ups. Undoing an import can withdraw a hundred times as many.
+const MOST_WITHDRAWN = 500;
+
 /** The caller has checked who may see the vehicle. */
 export async function pastOf(db: Database, vehicleId: string): Promise<VehiclePast> {
   const changes = await db
@@ -30,8 +33,12 @@ export async function pastOf(db: Database, vehicleId: string): Promise<VehiclePa
     .executeTakeFirstOrThrow();
   const withdrawn = await retractions
     .select((eb) => ['date', 'stoodSince', 'retractedAt', eb.ref('odometerKm').$notNull().as('km')])
+    .select(({ fn }) => fn.countAll<number>().over().as('total'))
     .where('odometerKm', 'is not', null)
     .where(sql<boolean>`retracted_at - stood_since >= make_interval(days => ${DAYS_TO_CORRECT_READING})`)
+    .orderBy('odometerKm', 'desc')
+    .orderBy('date')
+    .limit(MOST_WITHDRAWN)
     .execute();
 
   return {
@@ -44,5 +51,6 @@ export async function pastOf(db: Database, vehicleId: string): Promise<VehiclePa
         withdrawnOn: localDayOf(retractedAt),
       }))
       .sort((a, b) => compareDays(a.date, b.date)),
+    uncheckedReadings: (withdrawn[0]?.total ?? 0) - withdrawn.length,
   };
 }

@@ -24,6 +24,11 @@ export function findingText(finding: Finding, unit: DistanceUnit): string {
         one: 'The chart marks # more such reading.',
         other: 'The chart marks # more such readings.',
       });
+    case 'unchecked':
+      return plural(count, {
+        one: 'So many readings were removed that # is left unchecked.',
+        other: 'So many readings were removed that # are left unchecked.',
+      });
     case 'confirmed':
       return plural(count, {
         one: '# service was confirmed by a workshop.',

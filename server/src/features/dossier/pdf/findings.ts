@@ -43,6 +43,11 @@ function sentenceOf(finding: Finding, { i18n, day, odometer }: Wording): string 
         '{count, plural, one {The chart marks # more such reading.} other {The chart marks # more such readings.}}',
         { count },
       );
+    case 'unchecked':
+      return i18n._(
+        '{count, plural, one {So many readings were removed that # is left unchecked.} other {So many readings were removed that # are left unchecked.}}',
+        { count },
+      );
     case 'confirmed':
       return i18n._(
         '{count, plural, one {# service was confirmed by a workshop.} other {# services were confirmed by a workshop.}}',
