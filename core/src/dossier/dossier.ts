@@ -19,6 +19,7 @@ export function compileDossier(records: VehicleRecords, past: VehiclePast | unde
     odometerKm: odometerOf(records),
     odometer: traceOdometer(records, past?.withdrawnReadings ?? []),
     recordedSince: vehicle.receivedAt && localDayOf(vehicle.receivedAt),
+    identityChanges: past?.identityChanges ?? [],
     counts: {
       services: serviceRecords.length,
       confirmed: entries.filter(({ source }) => source === 'workshop').length,

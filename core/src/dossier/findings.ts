@@ -1,18 +1,21 @@
+import type { Day } from '../measures/days.ts';
 import type { Dossier, OdometerTrace } from './schemas.ts';
 
 export type Finding = { tone: 'success' | 'warning' | 'neutral' } & (
   | { kind: 'too_few_readings' | 'steady_rise' | 'nothing_removed' }
   | ({ kind: 'fall' } & OdometerTrace['falls'][number])
   | ({ kind: 'withdrawn' } & OdometerTrace['withdrawn'][number])
+  | { kind: 'identity_changed'; date: Day }
   | { kind: 'more_doubts' | 'unchecked' | 'confirmed' | 'removed' | 'edited'; count: number }
 );
 
 const MOST_SPELLED_OUT = 3;
 
 /** What a buyer should know at a glance, the odometer first. */
-export function findingsOf({ odometer, counts }: Dossier): Finding[] {
+export function findingsOf({ odometer, identityChanges, counts }: Dossier): Finding[] {
   const { uncheckedReadings, confirmed, removed, edited } = counts;
   const findings = odometerFindings(odometer, uncheckedReadings);
+  for (const date of identityChanges) findings.push({ kind: 'identity_changed', tone: 'warning', date });
   if (confirmed > 0) findings.push({ kind: 'confirmed', tone: 'success', count: confirmed });
   if (removed === 0) findings.push({ kind: 'nothing_removed', tone: 'success' });
   if (removed) findings.push({ kind: 'removed', tone: 'warning', count: removed });

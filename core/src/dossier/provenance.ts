@@ -3,8 +3,8 @@ import { localDayOf } from '../measures/localTime.ts';
 import type { Instant } from '../measures/time.ts';
 import type { DossierEntry } from './schemas.ts';
 
-/** A reading that is taken back sooner was a typo, and is not held against the vehicle. */
-export const DAYS_TO_CORRECT_READING = 7;
+/** A reading, VIN or chassis number that is taken back sooner was a typo, and is not held against the vehicle. */
+export const DAYS_TO_CORRECT_TYPO = 7;
 
 /** What a buyer is told of where a record came from. `ownedSince` is the last change of owner, if any. */
 export const provenanceOf = (

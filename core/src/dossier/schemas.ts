@@ -13,6 +13,8 @@ const withdrawnReading = reading.extend({ withdrawnOn: day });
 export const vehiclePast = z.object({
   /** Oldest first. */
   ownerChanges: z.array(instant),
+  /** The days on which a VIN or chassis number was changed or cleared after standing for a week, oldest first. */
+  identityChanges: z.array(day),
   removedEntries: z.int(),
   /** Readings that were deleted or replaced after standing for a week, by date. Of very many, the highest. */
   withdrawnReadings: z.array(withdrawnReading),
@@ -67,6 +69,7 @@ export const dossier = z.object({
   odometer: odometerTrace,
   /** When the server first heard of the vehicle. */
   recordedSince: day.nullable(),
+  identityChanges: vehiclePast.shape.identityChanges,
   counts: z.object({
     services: z.int(),
     confirmed: z.int(),

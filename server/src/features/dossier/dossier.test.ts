@@ -4,6 +4,7 @@ import * as contracts from '@garage/core/dossier/contracts';
 import { findingsOf } from '@garage/core/dossier/findings';
 import { uploadFile } from '@garage/core/garage/contracts';
 import { undoImport } from '@garage/core/imports/contracts';
+import { localDayOf } from '@garage/core/measures/localTime';
 import { DAY_MS } from '@garage/core/measures/time';
 import { addVehicle, newRecord, pushAll } from '../../../../dev/records.ts';
 import { photo } from '../../../../test/support/files.ts';
@@ -128,4 +129,57 @@ test('of a large import that is undone after a week, the highest readings are se
   expect(Math.min(...withdrawnReadings.map(({ km }) => km))).toBe(1121);
   expect(findingsOf(await read(await publish()))[0]).toEqual({ kind: 'unchecked', tone: 'warning', count: 120 });
   expect(await print()).toContain('So many readings were removed that 120 are left unchecked.');
+});
+
+const [VIN, OTHER_VIN] = ['4T1BF1FK5FU000001', '4T1BF1FK5FU000002'];
+
+async function carAfter(fields, steps) {
+  const car = await carWith({}, fields);
+  const editDays: string[] = [];
+  for (const step of steps) {
+    if (typeof step === 'number') server.clock.advance(step * DAY_MS);
+    else {
+      await pushAll(car.owner, [{ table: 'vehicles', id: car.params.vehicleId, action: 'update', fields: step }]);
+      editDays.push(localDayOf(server.clock.now()));
+    }
+  }
+  return { ...car, editDays, dossier: await read(await car.publish()) };
+}
+
+// The last column says which of the edits are owned up to.
+test.each([
+  ['a VIN corrected within a week', { vin: VIN }, [6, { vin: OTHER_VIN }], []],
+  ['a VIN changed after a week', { vin: VIN }, [7, { vin: OTHER_VIN }], [0]],
+  ['a VIN cleared, and another entered', { vin: VIN }, [7, { vin: '' }, 7, { vin: OTHER_VIN }], [0]],
+  ['a VIN entered late and corrected', { vin: '' }, [7, { vin: VIN }, 1, { vin: OTHER_VIN }], []],
+  ['a VIN changed twice', { vin: VIN }, [7, { vin: OTHER_VIN }, 7, { vin: '' }], [0, 1]],
+  [
+    'a VIN changed just after other edits',
+    { vin: VIN },
+    [6, { chassisNumber: 'A1', typedOdometerKm: 5, typedOdometerOn: '2026-01-01' }, 1, { vin: OTHER_VIN }],
+    [1],
+  ],
+  ['a changed chassis number', { chassisNumber: 'NHP10-2345678' }, [7, { chassisNumber: 'NHP10-7654321' }], [0]],
+  [
+    'a chassis number written more neatly',
+    { chassisNumber: 'nhp10 7654321' },
+    [7, { chassisNumber: 'NHP10-7654321' }],
+    [],
+  ],
+  ['both cleared at once', { vin: VIN, chassisNumber: 'NHP10-2345678' }, [7, { vin: '', chassisNumber: '' }], [0]],
+])('a buyer is told the truth about %s, but never the old number', async (_, fields, steps, told) => {
+  const { dossier, editDays, print } = await carAfter(fields, steps);
+  const printed = await print();
+
+  expect(findingsOf(dossier).filter(({ tone }) => tone === 'warning')).toEqual(
+    told.map((edit) => ({ kind: 'identity_changed', tone: 'warning', date: editDays[edit] })),
+  );
+  expect(printed.match(/The VIN or chassis number was changed or removed on \d/g) ?? []).toHaveLength(told.length);
+  expect(printed + JSON.stringify(dossier)).not.toMatch(new RegExp(`${VIN}|2345678`));
+});
+
+test("entering a VIN does not make the vehicle's own reading new again", async () => {
+  const typed = { vin: '', typedOdometerKm: 200_000, typedOdometerOn: '2026-01-01' };
+  const { dossier } = await carAfter(typed, [7, { vin: VIN }, { typedOdometerKm: 120_000 }]);
+  expect(dossier.odometer.withdrawn).toMatchObject([{ km: 200_000 }]);
 });

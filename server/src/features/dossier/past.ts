@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DAYS_TO_CORRECT_READING } from '@garage/core/dossier/provenance';
+import { DAYS_TO_CORRECT_TYPO } from '@garage/core/dossier/provenance';
 import type { VehiclePast } from '@garage/core/dossier/schemas';
 import { compareDays } from '@garage/core/measures/days';
 import { localDayOf } from '@garage/core/measures/localTime';
@@ -31,18 +31,26 @@ export async function pastOf(db: Database, vehicleId: string): Promise<VehiclePa
     .where('date', 'is not', null)
     .where((eb) => eb('tableName', '!=', 'parts').or('recordId', 'not in', fittedParts))
     .executeTakeFirstOrThrow();
-  const withdrawn = await retractions
+  const late = retractions.where(
+    sql<boolean>`retracted_at - stood_since >= make_interval(days => ${DAYS_TO_CORRECT_TYPO})`,
+  );
+  const withdrawn = await late
     .select((eb) => ['date', 'stoodSince', 'retractedAt', eb.ref('odometerKm').$notNull().as('km')])
     .select(({ fn }) => fn.countAll<number>().over().as('total'))
     .where('odometerKm', 'is not', null)
-    .where(sql<boolean>`retracted_at - stood_since >= make_interval(days => ${DAYS_TO_CORRECT_READING})`)
     .orderBy('odometerKm', 'desc')
     .orderBy('date')
     .limit(MOST_WITHDRAWN)
     .execute();
+  const renumbered = await late
+    .select('retractedAt')
+    .where('kind', 'in', ['vin', 'chassisNumber'])
+    .orderBy('retractedAt')
+    .execute();
 
   return {
     ownerChanges: changes.map(({ changedAt }) => changedAt),
+    identityChanges: [...new Set(renumbered.map(({ retractedAt }) => localDayOf(retractedAt)))],
     removedEntries: removed.count,
     withdrawnReadings: withdrawn
       .map(({ date, km, stoodSince, retractedAt }) => ({

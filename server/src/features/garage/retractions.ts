@@ -19,7 +19,7 @@ export async function noteRetractions(
   kind: Retraction['kind'],
   rows: AnyRow[],
 ): Promise<void> {
-  const changedAt = await lastChangesOfReading(trx, table, rows);
+  const changedAt = await lastChanges(trx, table, ['deleted', 'replaced'], rows);
   const retractions = rows.map((row): Retraction => ({
     vehicleId: vehicleIdOf(table, row),
     tableName: table,
@@ -34,12 +34,44 @@ export async function noteRetractions(
   for (const chunk of inChunksOf(1000, retractions)) await trx.insertInto('retractions').values(chunk).execute();
 }
 
-async function lastChangesOfReading(trx: Transaction, table: Table, rows: AnyRow[]): Promise<Map<string, Instant>> {
+const bareNumber = (written: unknown): string =>
+  String(written)
+    .toUpperCase()
+    .replace(/[\s\p{P}]/gu, '');
+
+/** Remembers when a VIN or chassis number changed, so that a history cannot pass for another car's. Not what it was. */
+export async function noteIdentityChanges({ trx, at }: Commit, before: AnyRow, after: AnyRow): Promise<void> {
+  for (const kind of ['vin', 'chassisNumber'] as const) {
+    const old = bareNumber(before[kind]);
+    if (old === bareNumber(after[kind])) continue;
+    const changedAt = await lastChanges(trx, 'vehicles', [kind], [before]);
+    const retraction: Retraction = {
+      vehicleId: before.id,
+      tableName: 'vehicles',
+      recordId: before.id,
+      kind,
+      date: null,
+      odometerKm: null,
+      // An empty field never stood. Filling it in is noted because the new number stands from then.
+      stoodSince: old ? (changedAt.get(before.id) ?? String(before.receivedAt)) : at,
+      retractedAt: at,
+    };
+    await trx.insertInto('retractions').values(retraction).execute();
+  }
+}
+
+async function lastChanges(
+  trx: Transaction,
+  table: Table,
+  kinds: Retraction['kind'][],
+  rows: AnyRow[],
+): Promise<Map<string, Instant>> {
   const changes = await trx
     .selectFrom('retractions')
     .select(({ fn }) => ['recordId', fn.max('retractedAt').as('at')])
     .where('recordId', '=', anyOf(rows.map(({ id }) => id)))
     .where('tableName', '=', table)
+    .where('kind', 'in', kinds)
     .groupBy('recordId')
     .execute();
   return new Map(changes.map(({ recordId, at }) => [recordId, at]));

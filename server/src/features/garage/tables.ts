@@ -11,7 +11,8 @@ export interface Retraction {
   vehicleId: string;
   tableName: Table;
   recordId: string;
-  kind: 'deleted' | 'replaced';
+  /** A deleted record, a replaced reading, or a change to the vehicle's field of that name. */
+  kind: 'deleted' | 'replaced' | 'vin' | 'chassisNumber';
   date: Day | null;
   odometerKm: number | null;
   stoodSince: Instant;

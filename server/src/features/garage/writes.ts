@@ -12,7 +12,7 @@ import {
 import { anyOf } from '../../platform/reading.ts';
 import type { Commit } from './commits.ts';
 import { ownedRows } from './reads.ts';
-import { changesReading, noteRetractions } from './retractions.ts';
+import { changesReading, noteIdentityChanges, noteRetractions } from './retractions.ts';
 import { synced } from './tables.ts';
 import { moveFiles, releaseFiles } from './vehicleFiles.ts';
 
@@ -66,6 +66,7 @@ export async function updateRow(commit: Commit, table: Table, before: AnyRow, af
     .where('id', '=', before.id)
     .execute();
   if (changesReading(before, after)) await noteRetractions(commit, table, 'replaced', [before]);
+  if (table === 'vehicles') await noteIdentityChanges(commit, before, after);
   // A part that is no longer fitted leaves the history as surely as one that is deleted.
   if (before.installedOn && !after.installedOn) await noteRetractions(commit, table, 'deleted', [before]);
   await releaseFiles(commit.trx, table, [before]);

@@ -29,6 +29,8 @@ export function findingText(finding: Finding, unit: DistanceUnit): string {
         one: 'So many readings were removed that # is left unchecked.',
         other: 'So many readings were removed that # are left unchecked.',
       });
+    case 'identity_changed':
+      return t`The VIN or chassis number was changed or removed on ${day}.`;
     case 'confirmed':
       return plural(count, {
         one: '# service was confirmed by a workshop.',

@@ -48,6 +48,8 @@ function sentenceOf(finding: Finding, { i18n, day, odometer }: Wording): string 
         '{count, plural, one {So many readings were removed that # is left unchecked.} other {So many readings were removed that # are left unchecked.}}',
         { count },
       );
+    case 'identity_changed':
+      return i18n._('The VIN or chassis number was changed or removed on {day}.', { day: day(finding.date) });
     case 'confirmed':
       return i18n._(
         '{count, plural, one {# service was confirmed by a workshop.} other {# services were confirmed by a workshop.}}',
