@@ -18,7 +18,7 @@ export async function parkOn(floor) {
   await launch(null, '/parking');
   await type({ Floor: floor });
   await tap('Save parking');
-  await screen.findByText('Parking saved');
+  await waitFor(async () => expect(await readPin()).toMatchObject({ floor }));
 }
 
 /** What both widgets must do. `look` gives the words on the widget and the link that a tap on it opens. */
