@@ -5,8 +5,10 @@ const MOST_UNFINISHED = 50;
 // Above what a dossier of 500 records leaves, so that usual work finds the thread warm.
 const LARGEST_KEPT_HEAP_BYTES = 60 * 1024 * 1024;
 
-// One thread bounds the memory that such work can take, and gives it back when idle.
-const newPool = (): Piscina => new Piscina({ minThreads: 0, maxThreads: 1, idleTimeout: 10_000 });
+// One thread bounds the memory that such work can take, and gives it back when idle. A roomy young generation
+// would by itself count as a swollen heap.
+const newPool = (): Piscina =>
+  new Piscina({ minThreads: 0, maxThreads: 1, idleTimeout: 10_000, resourceLimits: { maxYoungGenerationSizeMb: 12 } });
 let pool = newPool();
 let unfinished = 0;
 
