@@ -30,7 +30,7 @@ test('a screen that throws says so, and Back still works', async () => {
   const broken = () => {
     throw new Error('A fault of ours');
   };
-  await launch(await signUp(), '/broken', { '(signed-in)/broken': broken });
+  await launch(await signUp(), '/broken', { './(signed-in)/broken.tsx': { default: broken } });
   await screen.findByText('This could not be loaded');
   await goBack();
   await waitFor(() => expect(currentPath()).toBe('/'));

@@ -1,6 +1,6 @@
 import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot, usePathname } from 'expo-router';
+import { globSync } from 'node:fs';
 import { format } from 'node:util';
 import { requestCode, verifyCode } from '@garage/core/account/contracts';
 import { createApiClient } from '@garage/core/api/client';
@@ -12,11 +12,12 @@ import { openGarage } from '../../../app/src/store/garage/openGarage';
 import { phone } from './phone.ts';
 
 const ROUTES_DIR = `${__dirname}/../../../app/src/app`;
-const routes = getMockContext(ROUTES_DIR);
-export const ROUTE_FILES = routes.keys();
+export const ROUTE_FILES = globSync('**/*.tsx', { cwd: ROUTES_DIR })
+  .map((file) => `./${file}`)
+  .sort();
 
 // With a cold cache Babel takes minutes. Loaded here, and not on first use, the app does not eat a test's time.
-ROUTE_FILES.forEach(routes);
+const routes = Object.fromEntries(ROUTE_FILES.map((file) => [file, jest.requireActual(`${ROUTES_DIR}/${file}`)]));
 jest.requireActual('../../../app/src/platform/map/DrawnMap');
 for (const lazy of ['Animated', 'FlatList', 'Image', 'Modal', 'Pressable', 'ScrollView', 'Switch', 'TextInput'])
   void jest.requireActual('react-native')[lazy];
@@ -55,7 +56,7 @@ export async function signUp() {
 const seen = jest.fn();
 export const currentPath = () => seen.mock.lastCall[0];
 
-const rootLayout = routes('./_layout.tsx');
+const rootLayout = routes['./_layout.tsx'];
 function WatchedLayout() {
   seen(usePathname());
   return <rootLayout.default />;
@@ -65,9 +66,10 @@ function WatchedLayout() {
 export async function launch(user, path = '/', moreRoutes = {}) {
   const last = useSession.getState()?.profile;
   if (last && last.id !== user?.id) await clearDevice(await openGarage(last.email));
-  const overrides = { _layout: { ...rootLayout, default: WatchedLayout }, ...moreRoutes };
+  const modules = { ...routes, './_layout.tsx': { ...rootLayout, default: WatchedLayout }, ...moreRoutes };
+  const context = Object.assign((file) => modules[file], { keys: () => Object.keys(modules) });
   if (user) keepSession({ token: user.token, profile: user });
-  await render(<ExpoRoot context={getMockContext({ appDir: ROUTES_DIR, overrides })} location={path} />);
+  await render(<ExpoRoot context={context} location={path} />);
 }
 
 export const tap = async (name) =>

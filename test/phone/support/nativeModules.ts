@@ -1,10 +1,16 @@
 // Stands in for the native side of each module. All of the app's own code runs as it does on a phone.
-// The router's testing library brings those for gestures and animation, and must come before any of the app.
-import 'expo-router/testing-library';
 import * as mockFileSystem from './fileSystem.ts';
 import { openNodeSql as mockOpenSql } from '../../support/nodeSql.ts';
 import { phone as mockPhone } from './phone.ts';
 
+// Only libraries that have stand-ins use these two. The mocks in the router's testing library would compile them whole.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `garageroadside://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );

@@ -59,10 +59,16 @@ install({
 
 // An app's timers end with it. Node's would keep jest from exiting.
 const timers = [];
+let hasEnded = false;
 install({
   setTimeout(...callbackAndDelay) {
     timers.push(node.setTimeout(...callbackAndDelay));
+    // A reply or a closing socket can still set one.
+    if (hasEnded) clearTimeout(timers.at(-1));
     return timers.at(-1);
   },
 });
-afterAll(() => timers.forEach(clearTimeout));
+afterAll(() => {
+  hasEnded = true;
+  timers.forEach(clearTimeout);
+});
