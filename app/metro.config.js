@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// By default, two cores would get one worker.
+config.maxWorkers = Math.max(2, config.maxWorkers);
+
 // expo-sqlite runs as WebAssembly on the web.
 config.resolver.assetExts.push('wasm');
 

@@ -3,8 +3,9 @@ import * as mockFileSystem from './fileSystem.ts';
 import { openNodeSql as mockOpenSql } from '../../support/nodeSql.ts';
 import { phone as mockPhone } from './phone.ts';
 
-// Only libraries that have stand-ins use these two. The mocks in the router's testing library would compile them whole.
+// Only libraries that have stand-ins use these. The mocks in the router's testing library would compile them whole.
 jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

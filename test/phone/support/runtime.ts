@@ -72,3 +72,6 @@ afterAll(() => {
   hasEnded = true;
   timers.forEach(clearTimeout);
 });
+
+// React records a stack for each element that it makes, and jest would have them 100 frames deep.
+Error.stackTraceLimit = 10;
